@@ -60,7 +60,13 @@ module.exports = {
       testMatch: ['<rootDir>/{src,modules,dev,test,benchmark}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/engine/'],
     },
-    { ...nodeOptions, displayName: 'engine', testMatch: ['<rootDir>/test/engine/**/*.test.ts'] },
+    {
+      ...nodeOptions,
+      displayName: 'engine',
+      testMatch: ['<rootDir>/test/engine/**/*.test.ts'],
+      // Global lookups are slow in Jest's sandbox, and the rule checker calls Math per pair of units.
+      sandboxInjectedGlobals: ['Math'],
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],
