@@ -1,8 +1,9 @@
 // Writes the manifest that Gradle merges into release builds only. android.blockedPermissions
 // would apply to debug builds too, and they need INTERNET to reach Metro.
+import { join } from 'node:path';
+
 import { XML, withDangerousMod } from 'expo/config-plugins';
 import type { ConfigPlugin } from 'expo/config-plugins';
-import { join } from 'node:path';
 
 /** Expo's template and libraries declare these. Without INTERNET, none can upload diagnostics. */
 const REMOVED_PERMISSIONS = [
