@@ -1,0 +1,52 @@
+export const plan = {
+  leg: {
+    departure: 'Departure',
+    after: 'After {{stop}}',
+    atDeparture: 'at departure',
+    afterStop: 'after stop {{stop}}',
+  },
+  position: {
+    atFront: 'At the front wall',
+    fromFront: '{{distance}} from front',
+    left: 'left',
+    center: 'center',
+    right: 'right',
+    fullWidth: 'full width',
+    layer: 'layer {{layer}}',
+    layers: 'layers {{first}}–{{last}}',
+  },
+  orientation: {
+    upright: 'Upright',
+    onSide: 'On its side',
+    onEnd: 'On its end',
+    lengthwise: 'lengthwise',
+    crosswise: 'crosswise',
+    cylinder: {
+      x: 'Lying, lengthwise',
+      y: 'Lying, crosswise',
+      z: 'Standing',
+    },
+  },
+  unplaced: {
+    'too-large': 'Too large for the vehicles or their doors',
+    'too-heavy': 'Heavier than any payload',
+    'no-space': 'No space or payload left',
+  },
+  warning: {
+    overloaded: '{{axle}} is {{excess}} over its limit {{leg}} ({{load}} of {{limit}}).',
+    'too-light':
+      '{{axle}} is too light {{leg}}: {{load}}, and it needs {{limit}} to steer or grip.',
+    'near-limit': '{{axle}} reaches {{percent}} {{leg}} ({{load}} of {{limit}}).',
+    payload: 'The cargo is {{excess}} over the payload.',
+    offLeft: 'The load is {{percent}} off center to the left {{leg}}.',
+    offRight: 'The load is {{percent}} off center to the right {{leg}}.',
+    offFront: 'The load is {{percent}} off center toward the front {{leg}}.',
+    offRear: 'The load is {{percent}} off center toward the door {{leg}}.',
+    frontGap: 'The load starts {{length}} from the front wall. Brace the gap.',
+    gap: 'There is a gap of {{length}} at {{start}} from the front. Brace it.',
+    chocks: 'Lying cylinders need chocks.',
+    splitStop: '{{stop}} is split over vehicles {{vehicles}}.',
+    shortStop_one: '{{stop}} is {{count, number}} unit short.',
+    shortStop_other: '{{stop}} is {{count, number}} units short.',
+  },
+};
