@@ -1,0 +1,2 @@
+export * from './model/entitlement';
+export * from './model/entitlementSlice';

@@ -1,0 +1,11 @@
+export * from './model/createPlanDocument';
+export * from './model/loads';
+export * from './model/loadState';
+export * from './model/placedUnits';
+export * from './model/planLabels';
+export type { PlanEntry } from './model/planRepository';
+export * from './model/planSchema';
+export * from './model/planSlice';
+export * from './model/stopManifest';
+export * from './model/warnings';
+export * from './model/weightProfile';

@@ -1,0 +1,2 @@
+export * from './model/settingsSchema';
+export * from './model/settingsSlice';

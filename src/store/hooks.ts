@@ -1,0 +1,6 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import type { RootState, Store } from './createStore';
+
+export const useStoreDispatch = useDispatch.withTypes<Store['dispatch']>();
+export const useStoreSelector = useSelector.withTypes<RootState>();
