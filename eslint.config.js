@@ -6,7 +6,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // A layer imports only the layers after it.
-const LAYERS = ['app', 'pages', 'widgets', 'features', 'store', 'entities', 'shared'];
+const LAYERS = ['startup', 'app', 'pages', 'widgets', 'features', 'store', 'entities', 'shared'];
 
 function listSlices(layer) {
   return readdirSync(path.join(__dirname, 'src', layer), { withFileTypes: true })

@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+import '../src/platform/polyfills';
+
+import { registerRootComponent } from 'expo';
+
+import { createDevServices } from './createDevServices';
+import { DevPanel } from './DevPanel';
+import { App } from '../src/App';
+
+const services = createDevServices();
+
+registerRootComponent(() => (
+  <App services={services}>
+    <DevPanel />
+  </App>
+));

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../shared/ui';
+import { QuotaCard } from '../../widgets/quota-card/QuotaCard';
+
+export function FleetPage() {
+  const { t } = useTranslation();
+  return (
+    <Screen navigation="tab" title={t('common.tabs.fleet')}>
+      <QuotaCard />
+    </Screen>
+  );
+}
