@@ -1,7 +1,13 @@
-import { View } from 'react-native';
+import { useMemo } from 'react';
 
-export type IllustrationName = 'shipment' | 'cargo' | 'library' | 'fleet' | 'plans';
+import { Drawing } from '../drawing/Drawing';
+import { ILLUSTRATIONS } from '../drawing/illustrations';
+import { useColors } from '../theme';
 
-export function Illustration({ name }: { name: IllustrationName }) {
-  return <View testID={name} style={{ height: 180 }} />;
+export type IllustrationName = keyof typeof ILLUSTRATIONS;
+
+export function Illustration({ name, height = 170 }: { name: IllustrationName; height?: number }) {
+  const colors = useColors();
+  const shapes = useMemo(() => ILLUSTRATIONS[name](colors), [name, colors]);
+  return <Drawing shapes={shapes} height={height} />;
 }

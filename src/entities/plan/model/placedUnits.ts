@@ -1,13 +1,12 @@
-import { getEnvelopeSize, type Size } from '../../../../modules/packing-engine/src/geometry';
+import { getEnvelopeSize } from '../../../../modules/packing-engine/src/geometry';
 import type { EnginePlacement } from '../../../../modules/packing-engine/src/types';
 import { groupBy } from '../../../shared/collections/collections';
+import type { Bounds, Point } from '../../../shared/drawing/shapes';
 import { getStopColor, shadeColor } from '../../../shared/theme/colors';
 import type { CargoItem } from '../../cargo';
 
 /** Millimeters: x from the front wall to the door, y from the left wall, z up from the floor. */
-export type Point = Size;
-
-export type Bounds = { min: Point; max: Point };
+export type { Bounds, Point };
 
 /** One loaded unit. Its bounds are its envelope, which includes the bulge tolerance. */
 export type PlacedUnit = Bounds & {

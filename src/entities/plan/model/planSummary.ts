@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { getLoads, type Load } from './loads';
+import { getLoadColumns } from './loadSolids';
 import { planDocumentSchema, type PlanDocument } from './planSchema';
 import { getPlanWarnings } from './warnings';
 import { getCargoSpaceVolume } from '../../../../modules/packing-engine/src/geometry';
@@ -27,17 +28,10 @@ export const planSummarySchema = planDocumentSchema.shape.plan
 
 export type PlanSummary = z.infer<typeof planSummarySchema>;
 
-function createSkyline({ vehicle, units }: Load): z.infer<typeof skylineSchema> {
-  const columnMm = vehicle.innerLMm / SKYLINE_COLUMN_COUNT;
-  const skyline: z.infer<typeof skylineSchema> = new Array(SKYLINE_COLUMN_COUNT).fill(null);
-  for (const { min, max, color } of units) {
-    const firstIndex = Math.min(Math.round(min.x / columnMm), SKYLINE_COLUMN_COUNT - 1);
-    const endIndex = Math.max(Math.round(max.x / columnMm), firstIndex + 1);
-    for (let index = firstIndex; index < endIndex; index++) {
-      if (max.z > (skyline[index]?.topMm ?? 0)) skyline[index] = { topMm: max.z, color };
-    }
-  }
-  return skyline;
+function createSkyline(load: Load): z.infer<typeof skylineSchema> {
+  return getLoadColumns(load, { x: SKYLINE_COLUMN_COUNT, y: 1 }).map(
+    (column) => column && { topMm: column.max.z, color: column.color },
+  );
 }
 
 export function createPlanSummary(document: PlanDocument): PlanSummary {
