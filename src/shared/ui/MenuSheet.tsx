@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ListRow, RadioRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 
-type BaseProps = Pick<SheetProps, 'isOpen' | 'onClose' | 'title'>;
+type BaseProps = Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'hint'>;
 
 export type MenuAction = {
   title: string;

@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { Row } from './Flex';
+import { FormDialog } from './FormDialog';
 import { TextField } from './TextField';
-import { useSingleFlight } from './useSingleFlight';
 
 type Props = {
   title: string;
@@ -24,39 +21,32 @@ type Props = {
 export function NameDialog(props: Props) {
   const { t } = useTranslation();
   const [name, setName] = useState(props.initialName ?? '');
-  const [error, setError] = useState<string>();
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const isValid = name.trim() !== '' || props.isOptional === true;
 
-  const [submitName] = useSingleFlight(async () => {
-    if (name.trim() === '' && !props.isOptional) return setError(t('common.field.nameRequired'));
-    try {
-      await props.onSubmit(name.trim());
-      props.onClose();
-    } catch {
-      setError(`${t('common.writeFailed.title')}. ${t('common.writeFailed.message')}`);
-    }
-  });
+  async function submitName() {
+    setHasSubmitted(true);
+    if (isValid) await props.onSubmit(name.trim());
+    return isValid;
+  }
 
   return (
-    <Dialog title={props.title} onRequestClose={props.onClose}>
-      <TextField
-        autoFocus
-        selectTextOnFocus
-        label={t('common.name')}
-        value={name}
-        error={error}
-        maxLength={props.maxLength}
-        placeholder={props.placeholder}
-        returnKeyType="done"
-        onChangeText={(text) => {
-          setName(text);
-          setError(undefined);
-        }}
-        onSubmitEditing={() => submitName()}
-      />
-      <Row gap="md" align="stretch">
-        <Button flex={1} variant="secondary" label={t('common.cancel')} onPress={props.onClose} />
-        <Button flex={1} label={props.submitLabel} onPress={submitName} />
-      </Row>
-    </Dialog>
+    <FormDialog
+      title={props.title}
+      submitLabel={props.submitLabel}
+      onSubmit={submitName}
+      onClose={props.onClose}
+      renderField={(fieldProps) => (
+        <TextField
+          {...fieldProps}
+          label={t('common.name')}
+          value={name}
+          error={hasSubmitted && !isValid ? t('common.field.nameRequired') : undefined}
+          maxLength={props.maxLength}
+          placeholder={props.placeholder}
+          onChangeText={setName}
+        />
+      )}
+    />
   );
 }

@@ -32,6 +32,8 @@ export type SheetProps = {
   /** Called when the user closes the sheet. */
   onClose: () => void;
   title: string;
+  /** A line under the title. */
+  hint?: string;
   /** `rows` leaves the side padding to ListRow children. */
   layout?: 'padded' | 'rows';
   children: ReactNode;
@@ -55,7 +57,7 @@ export function Sheet(props: SheetProps) {
 }
 
 function MountedSheet(props: SheetProps & { onDismiss: () => void }) {
-  const { isOpen, onClose, onDismiss, title, layout = 'padded', children } = props;
+  const { isOpen, onClose, onDismiss, title, hint, layout = 'padded', children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const scheme = useScheme();
@@ -105,6 +107,11 @@ function MountedSheet(props: SheetProps & { onDismiss: () => void }) {
                   onPress={onClose}
                 />
               </Row>
+              {hint !== undefined && (
+                <Text variant="detail" color="textSecondary" style={styles.hint}>
+                  {hint}
+                </Text>
+              )}
               <View style={styles[layout]}>{children}</View>
             </View>
           </IsInSheetContext>
@@ -118,6 +125,7 @@ const useStyles = defineStyles((colors) => ({
   background: { backgroundColor: colors.surface, borderRadius: radii.summary },
   handle: { backgroundColor: colors.outline, width: 36 },
   header: { paddingLeft: spacing.page, paddingRight: spacing.sm, paddingBottom: spacing.xs },
+  hint: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
   padded: { paddingHorizontal: spacing.page, gap: spacing.lg },
   rows: { paddingHorizontal: spacing.page - spacing.lg },
 }));
