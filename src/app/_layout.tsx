@@ -1,5 +1,6 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 
+import { usePurchaseSync } from '../features/purchase-pro/model/usePurchaseSync';
 import { FailurePage } from '../pages/failure/FailurePage';
 import { useColors } from '../shared/theme';
 
@@ -11,6 +12,12 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 }
 
 export default function RootLayout() {
+  usePurchaseSync();
   const contentStyle = { backgroundColor: useColors().background };
-  return <Stack screenOptions={{ headerShown: false, contentStyle }} />;
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+    </Stack>
+  );
 }
