@@ -2,8 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { ExternalFile, Files } from '../shared/services/services';
+
+const IOS_INBOX_PATH = '/Documents/Inbox/';
 
 /** Removes the previous export, which the receiving app has read by now. */
 function createExportFile(fileName: string): File {
@@ -14,7 +17,13 @@ function createExportFile(fileName: string): File {
 }
 
 function createExternalFile(file: File, name: string): ExternalFile {
-  return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  async function readBytes() {
+    const bytes = await file.bytes();
+    // iOS leaves its copy of an opened file for the app to delete.
+    if (Platform.OS === 'ios' && file.uri.includes(IOS_INBOX_PATH)) file.delete();
+    return bytes;
+  }
+  return { name, sizeBytes: file.size, readBytes };
 }
 
 export const phoneFiles: Files = {

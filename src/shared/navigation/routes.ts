@@ -45,5 +45,7 @@ export const routes = {
     params: { planId, loadIndex },
   }),
   exportPlan: (planId: string) => ({ pathname: '/plan/[planId]/export', params: { planId } }),
+  /** `fileIndex` refers to a file that the system handed to the app. */
+  openPlanFile: (fileIndex: number) => `/open-plan?fileIndex=${fileIndex}`,
   paywall: (reason: PaywallReason) => ({ pathname: '/paywall', params: { reason } }),
 };

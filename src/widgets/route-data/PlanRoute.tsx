@@ -2,7 +2,6 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import {
   loadPlanDocument,
@@ -11,15 +10,13 @@ import {
   type PlanDocument,
 } from '../../entities/plan';
 import { goBack } from '../../shared/navigation/goBack';
-import { useColors } from '../../shared/theme';
-import { Button, Column, EmptyState, Screen } from '../../shared/ui';
+import { Button, EmptyState, LoadingState, Screen } from '../../shared/ui';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { MissingScreen } from '../missing-screen/MissingScreen';
 
 /** Renders `page` with the plan of the route's `planId`, once it is read. */
 export function PlanRoute({ page: Page }: { page: ComponentType<{ document: PlanDocument }> }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const dispatch = useStoreDispatch();
   const isFocused = useIsFocused();
   const { planId } = useLocalSearchParams<{ planId: string }>();
@@ -51,9 +48,7 @@ export function PlanRoute({ page: Page }: { page: ComponentType<{ document: Plan
           <Button label={t('common.back')} onPress={goBack} />
         </EmptyState>
       ) : (
-        <Column isFlexible justify="center">
-          <ActivityIndicator size="large" color={colors.accentFill} />
-        </Column>
+        <LoadingState label={t('plans.opening')} />
       )}
     </Screen>
   );

@@ -1,6 +1,38 @@
 export const plans = {
+  import: 'Import',
+  opening: 'Opening the plan…',
+  goToPlans: 'Go to Plans',
+  empty: {
+    title: 'No saved plans yet',
+    message:
+      'Calculate a load and tap Save to keep it here, or open a plan file that someone sent you.',
+    action: 'Open a plan file',
+  },
+  imported: 'Imported',
+  fill: '{{percent}} full',
+  leftOver_one: '{{count, number}} left over',
+  leftOver_other: '{{count, number}} left over',
+  overLimit: 'Check weights',
+  view: 'View in 3D',
+  export: 'Export',
+  restore: 'Restore to folder',
+  restoreHint: 'Edit its cargo and vehicles, and calculate again',
+  restored: 'Restored to a new folder',
+  renameTitle: 'Rename plan',
+  copySuffix: '(copy)',
+  duplicated: 'Plan duplicated',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage: 'The plan is removed from this device. Your cargo and vehicles stay.',
+  deleted: 'Plan deleted',
   unreadable: {
     title: 'Cannot open this plan',
     message: 'Its stored data could not be read. Your other plans are not affected.',
+  },
+  cannotOpen: {
+    title: 'Cannot open this plan file',
+    corrupt: 'It is damaged, incomplete or not a Stowline plan. Ask the sender to share it again.',
+    'newer-version': 'It comes from a newer version of Stowline. Update the app and open it again.',
+    oversize: 'It is larger than 20 MB, which no Stowline plan is.',
+    unreadable: 'The file could not be read. Save it on this device and try again.',
   },
 };

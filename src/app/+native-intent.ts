@@ -1,0 +1,1 @@
+export { redirectIncomingFile as redirectSystemPath } from '../features/transfer-plan/model/incomingFiles';

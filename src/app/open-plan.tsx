@@ -1,0 +1,1 @@
+export { OpenPlanPage as default } from '../pages/open-plan/OpenPlanPage';
