@@ -1,3 +1,4 @@
+export * from './model/axleReadings';
 export * from './model/createPlanDocument';
 export * from './model/loads';
 export * from './model/loadState';

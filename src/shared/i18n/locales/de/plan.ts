@@ -7,6 +7,18 @@ export const plan: Catalog['plan'] = {
     atDeparture: 'bei Abfahrt',
     afterStop: 'nach Stopp {{stop}}',
   },
+  axleGroup: {
+    front: 'Vorderachsen',
+    rear: 'Hinterachsen',
+    drive: 'Antriebsachsen',
+    trailer: 'Aufliegerachsen',
+  },
+  axleLevel: {
+    ok: 'Innerhalb der Grenze',
+    'near-limit': 'Nahe der Grenze',
+    overloaded: 'Überladen',
+    'too-light': 'Zu leicht',
+  },
   position: {
     atFront: 'An der Stirnwand',
     fromFront: '{{distance}} ab Stirnwand',

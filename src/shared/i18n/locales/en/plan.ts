@@ -5,6 +5,18 @@ export const plan = {
     atDeparture: 'at departure',
     afterStop: 'after stop {{stop}}',
   },
+  axleGroup: {
+    front: 'Front axles',
+    rear: 'Rear axles',
+    drive: 'Drive axles',
+    trailer: 'Trailer axles',
+  },
+  axleLevel: {
+    ok: 'Within its limit',
+    'near-limit': 'Near its limit',
+    overloaded: 'Over its limit',
+    'too-light': 'Too light',
+  },
   position: {
     atFront: 'At the front wall',
     fromFront: '{{distance}} from front',

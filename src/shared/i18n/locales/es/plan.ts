@@ -7,6 +7,18 @@ export const plan: Catalog['plan'] = {
     atDeparture: 'en la salida',
     afterStop: 'tras la parada {{stop}}',
   },
+  axleGroup: {
+    front: 'Ejes delanteros',
+    rear: 'Ejes traseros',
+    drive: 'Ejes motrices',
+    trailer: 'Ejes del remolque',
+  },
+  axleLevel: {
+    ok: 'Dentro del límite',
+    'near-limit': 'Cerca del límite',
+    overloaded: 'Supera el límite',
+    'too-light': 'Poco peso',
+  },
   position: {
     atFront: 'Contra el frontal',
     fromFront: 'A {{distance}} del frontal',
