@@ -4,6 +4,7 @@ import {
   X,
   Y,
   Z,
+  filterSolidsInLane,
   getFootprintArea,
   getFootprintOverlapArea,
   getOverlapLength,
@@ -107,11 +108,8 @@ function findGrooveSupport(cylinder: Unit, candidates: Solid[], vehicle: EngineV
 }
 
 function findSupport(unit: Unit, solids: Solid[], vehicle: EngineVehicle): Support {
-  const candidates = solids.filter(
-    (lower) =>
-      lower !== unit &&
-      getOverlapLength(unit, lower, X) > 0 &&
-      getOverlapLength(unit, lower, Y) > 0,
+  const candidates = filterSolidsInLane(solids, unit, unit.max[X]).filter(
+    (solid) => solid !== unit,
   );
   if (!isHorizontalCylinder(unit)) return findFlatSupport(unit, candidates);
   const flatSupport = findFlatCylinderSupport(unit, candidates);
