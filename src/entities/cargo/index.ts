@@ -5,3 +5,4 @@ export * from './model/cargoSchema';
 export * from './model/cargoSlice';
 export * from './model/cargoThunks';
 export * from './model/cargoTotals';
+export * from './model/stops';

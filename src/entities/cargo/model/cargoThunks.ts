@@ -7,7 +7,14 @@ import {
   type CargoItem,
   type Folder,
 } from './cargoSchema';
-import { cargoLoaded, cargoWritten, folderDeleted, itemsDeleted } from './cargoSlice';
+import {
+  cargoLoaded,
+  cargoWritten,
+  folderDeleted,
+  itemsDeleted,
+  selectFolderItems,
+  type StateWithCargo,
+} from './cargoSlice';
 import { deleteDocuments, readDocuments, writeDocument } from '../../../shared/database/documents';
 import type { Thunk } from '../../../shared/services/services';
 
@@ -61,6 +68,20 @@ export function deleteCargoItems(itemIds: string[]): Thunk<void> {
   return async (dispatch, _getState, { database }) => {
     await deleteDocuments(database, 'cargo_items', itemIds);
     dispatch(itemsDeleted(itemIds));
+  };
+}
+
+/** Deletes the folder's items and stop names, so that the next trip inherits neither. */
+export function clearFolder(folder: Folder): Thunk<void, StateWithCargo> {
+  return async (dispatch, getState, { database }) => {
+    const itemIds = selectFolderItems(getState(), folder.id).map((item) => item.id);
+    const clearedFolder = { ...folder, stopNames: {} };
+    await database.transact(async (connection) => {
+      await deleteDocuments(connection, 'cargo_items', itemIds);
+      await writeDocument(connection, 'folders', clearedFolder);
+    });
+    dispatch(itemsDeleted(itemIds));
+    dispatch(cargoWritten({ folders: [clearedFolder] }));
   };
 }
 
