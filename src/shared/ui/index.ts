@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Card';
 export * from './Dialog';
 export * from './DialogProvider';
+export * from './DimensionLine';
 export * from './EmptyState';
 export * from './FieldRow';
 export * from './FilterPills';

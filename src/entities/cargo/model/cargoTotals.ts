@@ -14,6 +14,14 @@ export function computeCargoTotals(items: readonly CargoDraft[]): CargoTotals {
   };
 }
 
+export function sumCargoTotals(parts: readonly CargoTotals[]): CargoTotals {
+  return {
+    unitCount: sumBy(parts, (part) => part.unitCount),
+    weightKg: sumBy(parts, (part) => part.weightKg),
+    volumeMm3: sumBy(parts, (part) => part.volumeMm3),
+  };
+}
+
 /** The stops that have cargo, in delivery order. */
 export function groupCargoByStop<Item extends CargoDraft>(
   items: readonly Item[],

@@ -7,11 +7,29 @@ const COS_30 = Math.sqrt(3) / 2;
 /** No side is drawn shorter than this share of the longest, so flat items keep a body. */
 const MIN_SIDE_RATIO = 0.12;
 
-type ShapeProps = { length: number; width: number; height: number; color: string };
+export type Sides = { length: number; width: number; height: number };
 
-function BoxShape({ length, width, height, color }: ShapeProps) {
-  const project = (x: number, y: number, z: number) =>
-    `${(x - y - (length - width) / 2) * COS_30},${(x + y - (length + width) / 2) / 2 - z + height / 2}`;
+type ShapeProps = { sides: Sides; color: string };
+
+/** Where the point (x, y, z) of a box, measured from its far bottom corner, is drawn. */
+export function projectPoint({ length, width, height }: Sides, x: number, y: number, z: number) {
+  return {
+    x: (x - y - (length - width) / 2) * COS_30,
+    y: (x + y - (length + width) / 2) / 2 - z + height / 2,
+  };
+}
+
+/** The radii of the ellipse that a cylinder's end is drawn as. */
+export function projectCircle(diameter: number) {
+  return { radiusX: diameter * Math.SQRT1_2 * COS_30, radiusY: (diameter * Math.SQRT1_2) / 2 };
+}
+
+function BoxShape({ sides, color }: ShapeProps) {
+  const { length, width, height } = sides;
+  function project(x: number, y: number, z: number) {
+    const point = projectPoint(sides, x, y, z);
+    return `${point.x},${point.y}`;
+  }
   const nearTop = project(length, width, height);
   const nearBottom = project(length, width, 0);
   const leftTop = project(0, width, height);
@@ -34,9 +52,8 @@ function BoxShape({ length, width, height, color }: ShapeProps) {
   );
 }
 
-function CylinderShape({ length: diameter, height, color }: ShapeProps) {
-  const radiusX = diameter * Math.SQRT1_2 * COS_30;
-  const radiusY = (diameter * Math.SQRT1_2) / 2;
+function CylinderShape({ sides: { length, height }, color }: ShapeProps) {
+  const { radiusX, radiusY } = projectCircle(length);
   const side = `M${-radiusX} ${-height / 2} v${height} a${radiusX} ${radiusY} 0 0 0 ${2 * radiusX} 0 v${-height} z`;
   return (
     <>
@@ -46,18 +63,30 @@ function CylinderShape({ length: diameter, height, color }: ShapeProps) {
   );
 }
 
+/** The sides to draw so that the unit fills a frame of the given size. */
+export function fitUnitSides(item: ItemDimensions, frameWidth: number, frameHeight: number): Sides {
+  const sidesMm = [item.lengthMm, item.widthMm, item.heightMm];
+  const [length, width, height] = sidesMm.map((sideMm) =>
+    Math.max(sideMm / Math.max(...sidesMm), MIN_SIDE_RATIO),
+  );
+  const scale = Math.min(
+    frameWidth / ((length + width) * COS_30),
+    frameHeight / ((length + width) / 2 + height),
+  );
+  return { length: length * scale, width: width * scale, height: height * scale };
+}
+
+/** SVG elements around the origin. */
+export function UnitShape({ shape, ...props }: ShapeProps & Pick<ItemDimensions, 'shape'>) {
+  return shape === 'cylinder' ? <CylinderShape {...props} /> : <BoxShape {...props} />;
+}
+
 /** An isometric picture of one unit, in its proportions. */
 export function UnitPicture(props: { item: ItemDimensions; color: string; size?: number }) {
   const { item, color, size = 40 } = props;
-  const sidesMm = [item.lengthMm, item.widthMm, item.heightMm];
-  const [length, width, height] = sidesMm.map(
-    (sideMm) => 100 * Math.max(sideMm / Math.max(...sidesMm), MIN_SIDE_RATIO),
-  );
-  const extent = Math.max((length + width) * COS_30, (length + width) / 2 + height);
-  const Shape = item.shape === 'cylinder' ? CylinderShape : BoxShape;
   return (
-    <Svg width={size} height={size} viewBox={`${-extent / 2} ${-extent / 2} ${extent} ${extent}`}>
-      <Shape length={length} width={width} height={height} color={color} />
+    <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
+      <UnitShape shape={item.shape} sides={fitUnitSides(item, size, size)} color={color} />
     </Svg>
   );
 }

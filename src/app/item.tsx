@@ -1,0 +1,1 @@
+export { ItemEditorPage as default } from '../pages/item-editor/ItemEditorPage';
