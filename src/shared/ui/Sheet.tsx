@@ -27,6 +27,18 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+/** The props that give a bottom sheet the app's look. */
+export function useSheetLook() {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  return {
+    animationConfigs: ANIMATION,
+    backgroundStyle: styles.background,
+    handleIndicatorStyle: styles.handle,
+    style: { marginHorizontal: Math.max(0, (window.width - sizes.maxContentWidth) / 2) },
+  };
+}
+
 export type SheetProps = {
   isOpen: boolean;
   /** Called when the user closes the sheet. */
@@ -60,6 +72,7 @@ function MountedSheet(props: SheetProps & { onDismiss: () => void }) {
   const { isOpen, onClose, onDismiss, title, hint, layout = 'padded', children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const look = useSheetLook();
   const scheme = useScheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -77,14 +90,11 @@ function MountedSheet(props: SheetProps & { onDismiss: () => void }) {
       onDismiss={onDismiss}
       accessible={false}
       stackBehavior="push"
-      animationConfigs={ANIMATION}
       backdropComponent={Backdrop}
       keyboardBlurBehavior="restore"
       topInset={insets.top}
       maxDynamicContentSize={window.height * MAX_HEIGHT_RATIO}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      style={{ marginHorizontal: Math.max(0, (window.width - sizes.maxContentWidth) / 2) }}
+      {...look}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <ThemeScope scheme={scheme}>

@@ -211,8 +211,18 @@ function createOpenDeckEnds(vehicle: Vehicle): VehiclePart[] {
   const { innerLMm, innerWMm } = vehicle;
   const deckMm = getUpperDeck(vehicle)?.heightMm ?? 0;
   return [
-    createBlock('frame', [-2 * FRAME_MM, 0], [0, innerWMm], [deckMm - FLOOR_MM, deckMm + HEADBOARD_MM]),
-    createBlock('door', [innerLMm, innerLMm + 2 * DOOR_FRAME_MM], [0, innerWMm], [-2 * FLOOR_MM, 0]),
+    createBlock(
+      'frame',
+      [-2 * FRAME_MM, 0],
+      [0, innerWMm],
+      [deckMm - FLOOR_MM, deckMm + HEADBOARD_MM],
+    ),
+    createBlock(
+      'door',
+      [innerLMm, innerLMm + 2 * DOOR_FRAME_MM],
+      [0, innerWMm],
+      [-2 * FLOOR_MM, 0],
+    ),
   ];
 }
 

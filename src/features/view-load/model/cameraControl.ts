@@ -45,6 +45,14 @@ export function getPresetAngles(view: PresetView, { width, height }: Viewport): 
   }[view];
 }
 
+/** The preset that the camera looks from, if any. */
+export function findPresetView({ pose, viewport }: CameraControl): PresetView | undefined {
+  return PRESET_VIEWS.find((view) => {
+    const { azimuth, elevation } = getPresetAngles(view, viewport);
+    return azimuth === pose.azimuth && elevation === pose.elevation;
+  });
+}
+
 export function createCameraControl(vehicle: Vehicle, viewport: Viewport): CameraControl {
   const outline = getVehicleOutline(vehicle);
   const pose = fitCamera(outline, getPresetAngles('perspective', viewport), viewport);
@@ -85,7 +93,9 @@ export function frameVehicle(
 }
 
 export function resizeViewport(control: CameraControl, viewport: Viewport): CameraControl {
-  return frameVehicle({ ...control, viewport }, control.pose, false);
+  const view = findPresetView(control);
+  const angles = view ? getPresetAngles(view, viewport) : control.pose;
+  return frameVehicle({ ...control, viewport }, angles, false);
 }
 
 /** A gesture ends any transition. */
@@ -96,7 +106,8 @@ function changePose(control: CameraControl, changes: Partial<CameraPose>): Camer
 /** The target stays near the vehicle, so that the vehicle cannot be lost off screen. */
 function limitTarget({ bounds: { min, max } }: CameraControl, target: Point): Point {
   const marginMm = max.y - min.y;
-  const limit = (axis: keyof Point) => clamp(target[axis], min[axis] - marginMm, max[axis] + marginMm);
+  const limit = (axis: keyof Point) =>
+    clamp(target[axis], min[axis] - marginMm, max[axis] + marginMm);
   return { x: limit('x'), y: limit('y'), z: limit('z') };
 }
 

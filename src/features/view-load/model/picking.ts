@@ -32,7 +32,8 @@ function intersectCylinder(
   const offsetV = origin[v] - min[v] - radius;
   const speedSquared = direction[u] ** 2 + direction[v] ** 2;
   const closest = -(offsetU * direction[u] + offsetV * direction[v]) / speedSquared;
-  const halfChordSquared = closest ** 2 - (offsetU ** 2 + offsetV ** 2 - radius ** 2) / speedSquared;
+  const halfChordSquared =
+    closest ** 2 - (offsetU ** 2 + offsetV ** 2 - radius ** 2) / speedSquared;
   if (halfChordSquared < 0) return { entry: Infinity, exit: 0 };
   const halfChord = Math.sqrt(halfChordSquared);
   return {

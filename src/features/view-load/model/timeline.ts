@@ -55,3 +55,8 @@ export function findStopBoundary({ segments }: Timeline, position: number, direc
   if (direction === -1) boundaries.reverse();
   return boundaries.find((boundary) => (boundary - position) * direction > 0) ?? position;
 }
+
+/** From 1, in the order of playback. It is the same when the step's stop is shown alone. */
+export function getStepNumber({ load, mode }: Timeline, step: Step): number {
+  return mode === 'loading' ? step.index + 1 : load.steps.length - step.index;
+}
