@@ -27,7 +27,9 @@ const OUTCOME_LABELS: Record<OutcomeName, string> = {
   restore: 'Restore result',
   purchaseAtLaunch: 'Purchase found at launch',
   arSupport: 'AR support',
+  arScene: 'AR scene',
   cameraPermission: 'Camera permission',
+  documentScan: 'Document scan',
 };
 
 /** Loads sample data and chooses the outcomes of stand-ins. */

@@ -2,7 +2,10 @@ import { Platform } from 'react-native';
 
 import { browserFiles } from './browser/browserFiles';
 import { desktopEngine } from './browser/desktopEngine';
+import { standInArMeasure } from './stand-ins/standInArMeasure';
 import { standInBilling } from './stand-ins/standInBilling';
+import { standInCamera } from './stand-ins/standInCamera';
+import { standInOcrReader } from './stand-ins/standInOcrReader';
 import { createPhoneServices } from '../src/platform/createPhoneServices';
 import { createPortableServices } from '../src/platform/createPortableServices';
 import type { Services } from '../src/shared/services/services';
@@ -12,6 +15,9 @@ function createBrowserServices(): Services {
     ...createPortableServices(),
     packingEngine: desktopEngine,
     billing: standInBilling,
+    arMeasure: standInArMeasure,
+    ocrReader: standInOcrReader,
+    camera: standInCamera,
     files: browserFiles,
   };
 }

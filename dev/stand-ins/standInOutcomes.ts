@@ -5,7 +5,9 @@ export const OUTCOME_OPTIONS = {
   restore: ['not-owned', 'owned', 'cancelled', 'failed', 'unavailable'],
   purchaseAtLaunch: ['not-owned', 'owned'],
   arSupport: ['supported', 'unsupported'],
+  arScene: ['box', 'few-points', 'no-floor', 'tracking-lost', 'failed'],
   cameraPermission: ['granted', 'undetermined', 'denied'],
+  documentScan: ['table', 'slow', 'no-table', 'failed'],
 } as const;
 
 export type OutcomeName = keyof typeof OUTCOME_OPTIONS;

@@ -1,7 +1,11 @@
 // A depth sensor's view of a box on the floor, for tests and for the browser's AR stand-in.
 import { MathUtils, Matrix4, PerspectiveCamera, Vector3 } from 'three';
 
-import { getBoxCorners, type Box } from '../../src/features/measure-box/model/box';
+import {
+  FACE_CORNER_INDEXES,
+  getBoxCorners,
+  type Box,
+} from '../../src/features/measure-box/model/box';
 import { sumBy } from '../../src/shared/collections/collections';
 
 /** The standard deviation along each axis, in meters. */
@@ -10,15 +14,6 @@ const OUTLIER_RATIO = 0.05;
 /** Floor points and outliers reach this far beyond the box, in meters. */
 const SCENE_MARGIN = 0.6;
 const VERTICAL_FIELD_OF_VIEW_DEGREES = 60;
-
-/** The top and the four sides, as indexes of box corners in counterclockwise order from outside. */
-const FACE_CORNER_INDEXES = [
-  [4, 7, 6, 5],
-  [0, 4, 5, 1],
-  [1, 5, 6, 2],
-  [2, 6, 7, 3],
-  [3, 7, 4, 0],
-];
 
 /** Returns a number from 0 to 1. */
 type Random = () => number;
@@ -33,7 +28,8 @@ export function createViewProjectionMatrix(position: Vector3, target: Vector3, a
   camera.position.copy(position);
   camera.lookAt(target);
   camera.updateMatrixWorld();
-  return new Matrix4().multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse).elements;
+  return new Matrix4().multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse)
+    .elements;
 }
 
 export function listVisibleFaces(box: Box, cameraPosition: Vector3) {

@@ -1,5 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+import { createFakeArMeasure } from './fakeArMeasure';
+import { createFakeCamera } from './fakeCamera';
 import { fakePackingEngine } from './fakePackingEngine';
 import { createMemoryConnection, openMemoryDatabase } from './memoryDatabase';
 import { createDatabase } from '../../src/shared/database/createDatabase';
@@ -25,6 +27,9 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
       finishPurchase: async () => undefined,
       subscribeToPurchases: () => () => undefined,
     },
+    arMeasure: createFakeArMeasure(),
+    ocrReader: { read: async () => [] },
+    camera: createFakeCamera(),
     database: createDatabase(async () => createMemoryConnection(await openMemoryDatabase())),
     keyValueStore: createMemoryKeyValueStore(),
     crypto: {

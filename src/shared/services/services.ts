@@ -1,5 +1,8 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
+import type { Camera } from './camera';
+import type { ArMeasure } from '../../../modules/ar-measure/src/types';
+import type { OcrReader } from '../../../modules/ocr-reader/src/types';
 import type { PackingEngine } from '../../../modules/packing-engine/src/types';
 import type { Billing } from '../../../modules/store-billing/src/types';
 import type { Database } from '../database/database';
@@ -44,6 +47,9 @@ export interface Files {
 export type Services = {
   packingEngine: PackingEngine;
   billing: Billing;
+  arMeasure: ArMeasure;
+  ocrReader: OcrReader;
+  camera: Camera;
   database: Database;
   keyValueStore: KeyValueStore;
   crypto: Crypto;

@@ -10,6 +10,7 @@ export * from './FilterPills';
 export * from './Flex';
 export * from './FormDialog';
 export * from './FormFields';
+export * from './HintPill';
 export * from './Icon';
 export * from './IconButton';
 export * from './Illustration';

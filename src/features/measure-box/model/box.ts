@@ -5,6 +5,15 @@ import type { MeasuredSize } from '../../../shared/navigation/routes';
 const MM_PER_METER = 1000;
 const UP = new Vector3(0, 1, 0);
 
+/** The top and the four sides, as indexes of box corners in counterclockwise order from outside. */
+export const FACE_CORNER_INDEXES = [
+  [4, 7, 6, 5],
+  [0, 4, 5, 1],
+  [1, 5, 6, 2],
+  [2, 6, 7, 3],
+  [3, 7, 4, 0],
+];
+
 /** A box standing on the floor, in the AR session's world coordinates and in meters. */
 export type Box = {
   bottomCenter: Vector3;
