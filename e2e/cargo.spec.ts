@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, openApp, openTab, pressButton, restartApp, test } from './support/app';
 import {
   addItem,
+  addVehicle,
   createFolder,
   enterItem,
   fillField,
@@ -20,6 +21,13 @@ test('acceptance 1: a fresh install shows the full quota and empty lists', async
   await pressButton(page, 'Library');
   await expect(page.getByText('Your library is empty')).toBeVisible();
   await pressButton(page, 'Back');
+
+  await openTab(page, 'Fleet');
+  await expect(page.getByRole('radio', { name: 'My vehicles · 0' })).toBeChecked();
+  await expect(page.getByText('Add your own vehicles')).toBeVisible();
+
+  await openTab(page, 'Plans');
+  await expect(page.getByText('No saved plans yet')).toBeVisible();
 });
 
 test('cargo is entered, edited in a batch, reused and cleared', async ({ page }) => {
@@ -76,5 +84,62 @@ test('cargo is entered, edited in a batch, reused and cleared', async ({ page })
     await pressDialogButton(page, 'Add to folder');
     await restartApp(page);
     await expect(getButton(page, 'Tuesday route, 1 item · 7 units')).toBeVisible();
+  });
+});
+
+test('vehicles are entered, copied from the market, edited and reset', async ({ page }) => {
+  await openApp(page, { settings: { currency: 'EUR' } });
+
+  await test.step('enter a truck and confirm its preset axles', async () => {
+    await addVehicle(page, {
+      name: 'Rigid',
+      innerSizeMm: [7200, 2450, 2450],
+      payloadKg: 9500,
+      costPerTrip: 420,
+    });
+    await pressButton(page, /^Rigid, .*Axles are estimates$/);
+    await pressButton(page, 'Axles, 2 axles · estimated');
+    await pressButton(page, 'Confirm figures');
+    await pressButton(page, 'Save');
+    await expect(getButton(page, /^Rigid, .*€420, ×1$/)).toBeVisible();
+  });
+
+  await test.step('copy a step-deck and correct an impossible deck', async () => {
+    await pressButton(page, 'Add vehicle');
+    await pressButton(page, /^53 ft step-deck/);
+    await fillField(page, 'Name', 'Low loader');
+    await fillField(page, 'Length (mm)', 3000);
+    await pressButton(page, 'Save');
+    await expect(page.getByText('Must be shorter than the whole trailer.')).toBeVisible();
+    await fillField(page, 'Length (mm)', 13_600);
+    await expect(page.getByText('Must be shorter than the whole trailer.')).toBeHidden();
+    await pressButton(page, 'Save');
+    await expect(getButton(page, /^Low loader, 13,600/)).toBeVisible();
+  });
+
+  const vanSwitch = page.getByRole('group', { name: '3.5 t box van' }).getByRole('switch');
+
+  await test.step('edit a market vehicle, and find the edits after a restart', async () => {
+    await page.getByRole('radio', { name: 'Market' }).click();
+    await vanSwitch.click();
+    await expect(vanSwitch).not.toBeChecked();
+    await pressButton(page, /^3.5 t box van, .*Cost and axles are estimates$/);
+    await fillField(page, 'Cost per trip (EUR)', 175);
+    await pressButton(page, 'Save');
+    await expect(getButton(page, /^3.5 t box van, .*175, .*Axles are estimates$/)).toBeVisible();
+    await restartApp(page);
+    await openTab(page, 'Fleet');
+    await expect(page.getByRole('radio', { name: 'My vehicles · 2' })).toBeChecked();
+    await page.getByRole('radio', { name: 'Market' }).click();
+    await expect(vanSwitch).not.toBeChecked();
+  });
+
+  await test.step('reset the market vehicle', async () => {
+    await pressButton(page, 'More actions for 3.5 t box van');
+    await pressButton(page, 'Reset');
+    await expect(page.getByText('The typical figures replace your changes.')).toBeVisible();
+    await pressDialogButton(page, 'Reset');
+    await expect(getButton(page, /^3.5 t box van, .*140, /)).toBeVisible();
+    await expect(vanSwitch).toBeChecked();
   });
 });

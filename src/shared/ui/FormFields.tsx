@@ -47,6 +47,8 @@ type FormNumberFieldProps = Omit<NumberFieldProps, 'value' | 'onChange' | 'viola
   range: NumberRange;
   /** Translates the message of a schema's own (`custom`) issue. */
   translateIssue?: (message: string) => string;
+  /** Called after the user has changed the value. */
+  onEdited?: () => void;
 };
 
 export function FormNumberField<Values extends FieldValues, Output>({
@@ -54,6 +56,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
   name,
   range,
   translateIssue,
+  onEdited,
   ...props
 }: Binding<Values, Output> & FormNumberFieldProps) {
   const {
@@ -67,7 +70,10 @@ export function FormNumberField<Values extends FieldValues, Output>({
       {...props}
       ref={ref}
       value={value}
-      onChange={onChange}
+      onChange={(nextValue) => {
+        onChange(nextValue);
+        onEdited?.();
+      }}
       onBlur={onBlur}
       violatedRange={error && range}
       error={customMessage && translateIssue?.(customMessage)}

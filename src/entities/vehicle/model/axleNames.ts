@@ -2,7 +2,7 @@ import type { Vehicle } from './vehicleSchema';
 import { isTractorAxle } from '../../../../modules/packing-engine/src/axleModel';
 import type { Translate } from '../../../shared/i18n/translator';
 
-type AxleLayout = Pick<Vehicle, 'axles' | 'kingpinPosMm'>;
+type AxleLayout = { axles: readonly { posMm: number }[] } & Pick<Vehicle, 'kingpinPosMm'>;
 
 /** What each of `vehicle.axles` is, in the same order. */
 export function getAxleRoles({ axles, kingpinPosMm }: AxleLayout) {

@@ -1,6 +1,6 @@
 // Typical published figures in millimeters and kilograms. Costs are relative starting values.
 import { VEHICLE_RANGES, type Vehicle } from './vehicleSchema';
-import type { Axle } from '../../../../modules/packing-engine/src/types';
+import type { Axle, EngineVehicle } from '../../../../modules/packing-engine/src/types';
 import type { Catalog } from '../../../shared/i18n/locales/en';
 import type { Translate } from '../../../shared/i18n/translator';
 
@@ -45,12 +45,13 @@ const CATALOG: CatalogEntry[] = [
   { id: 'high-cube-45-ft', kind: 'container', innerSizeMm: [13560, 2340, 2690], doorWMm: 2340, doorHMm: 2590, payloadKg: 25660, costPerTrip: 2300 },
 ];
 
-/** The unedited market vehicles, named in the language of `t`. */
-export function createCatalogVehicles(regionCode: string | null, t: Translate): Vehicle[] {
-  const isNorthAmerica = NORTH_AMERICAN_REGION_CODES.some((code) => code === regionCode);
-  const deviceRegion: Region = isNorthAmerica ? 'north-america' : 'europe';
-  return CATALOG.map(({ innerSizeMm: [innerLMm, innerWMm, innerHMm], region, ...figures }) => ({
-    name: t(`fleet.catalog.${figures.id}`),
+function getEntryFigures({
+  innerSizeMm,
+  region: _region,
+  ...figures
+}: CatalogEntry): EngineVehicle {
+  const [innerLMm, innerWMm, innerHMm] = innerSizeMm;
+  return {
     origin: 'market',
     innerLMm,
     innerWMm,
@@ -65,9 +66,22 @@ export function createCatalogVehicles(regionCode: string | null, t: Translate): 
     axles: [],
     kingpinPosMm: null,
     available: VEHICLE_RANGES.available.max,
-    isRecommendable: figures.kind === 'container' || region === deviceRegion,
-    hasEstimatedAxles: figures.axles !== undefined,
-    hasEstimatedCost: true,
     ...figures,
+  };
+}
+
+/** The catalog without what depends on the language and region. */
+export const CATALOG_FIGURES = CATALOG.map(getEntryFigures);
+
+/** The unedited market vehicles, named in the language of `t`. */
+export function createCatalogVehicles(regionCode: string | null, t: Translate): Vehicle[] {
+  const isNorthAmerica = NORTH_AMERICAN_REGION_CODES.some((code) => code === regionCode);
+  const deviceRegion: Region = isNorthAmerica ? 'north-america' : 'europe';
+  return CATALOG.map((entry) => ({
+    ...getEntryFigures(entry),
+    name: t(`fleet.catalog.${entry.id}`),
+    isRecommendable: entry.kind === 'container' || entry.region === deviceRegion,
+    hasEstimatedAxles: entry.axles !== undefined,
+    hasEstimatedCost: true,
   }));
 }

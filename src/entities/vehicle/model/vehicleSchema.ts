@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { findVehicleProblems } from './vehicleProblems';
 import { VEHICLE_KINDS, VEHICLE_ORIGINS } from '../../../../modules/packing-engine/src/types';
 import {
   createDecimalSchema,
@@ -12,7 +13,7 @@ export const VEHICLE_RANGES = {
   dimensionMm: { min: 1, max: 20_000 },
   payloadKg: { min: 1, max: 200_000 },
   axlePosMm: { min: -10_000, max: 25_000 },
-  axleMaxKg: { min: 1, max: 100_000 },
+  axleMaxKg: { min: 1, max: 250_000 },
   axleEmptyKg: { min: 0, max: 100_000 },
   kingpinPosMm: { min: 0, max: 20_000 },
   costPerTrip: { min: 0, max: 100_000_000 },
@@ -31,7 +32,7 @@ const axleSchema = z.object({
   emptyKg: createDecimalSchema(VEHICLE_RANGES.axleEmptyKg),
 });
 
-export const vehicleSchema = z.object({
+const vehicleFieldsSchema = z.object({
   id: idSchema,
   name: createNameSchema(MAX_VEHICLE_NAME_LENGTH),
   kind: z.enum(VEHICLE_KINDS),
@@ -57,6 +58,13 @@ export const vehicleSchema = z.object({
   hasEstimatedAxles: z.boolean(),
   /** True until the user edits a market vehicle's cost. */
   hasEstimatedCost: z.boolean(),
+});
+
+/** The message of an issue about figures that contradict each other is a VehicleProblem. */
+export const vehicleSchema = vehicleFieldsSchema.superRefine((vehicle, context) => {
+  for (const { path, problem } of findVehicleProblems(vehicle)) {
+    context.addIssue({ code: 'custom', path, message: problem });
+  }
 });
 
 export const VEHICLE_CATEGORIES = ['trucks', 'containers'] as const;

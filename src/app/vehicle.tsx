@@ -1,0 +1,1 @@
+export { VehicleEditorPage as default } from '../pages/vehicle-editor/VehicleEditorPage';
