@@ -105,6 +105,12 @@ function createLoad(index: number, vehicle: Vehicle, units: PlacedUnit[]): Load 
   };
 }
 
+/** The load with only the units that are still on board on `leg`. */
+export function getLoadOnLeg(load: Load, leg: Leg): Load {
+  if (leg.afterStop === null) return load;
+  return createLoad(load.index, load.vehicle, load.units.slice(0, leg.unitCount));
+}
+
 // Keyed by the placements, which a renamed plan shares with the original.
 const loadsByPlacements = new WeakMap<Placement[], Load[]>();
 

@@ -21,7 +21,8 @@ export function getLegName({ afterStop }: Leg, t: Translate): string {
   return afterStop === null ? t('plan.leg.departure') : t('plan.leg.after', { stop: afterStop });
 }
 
-function describeLeg({ afterStop }: Leg, t: Translate): string {
+/** "at departure" or "after stop 2". */
+export function describeLeg({ afterStop }: Leg, t: Translate): string {
   return afterStop === null
     ? t('plan.leg.atDeparture')
     : t('plan.leg.afterStop', { stop: afterStop });

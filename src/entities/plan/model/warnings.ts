@@ -37,15 +37,27 @@ const AXLE_SCORES: Record<Exclude<AxleLevel, 'ok'>, (axleLoad: AxleLoad) => numb
   'near-limit': ({ ratio }) => ratio,
 };
 
+function listAxleLegs(load: Load, axleIndexes: number[]) {
+  return load.legs.flatMap((leg) => axleIndexes.map((axleIndex) => ({ leg, axleIndex })));
+}
+
+/** The axle and leg with the highest share of a limit. Undefined for a container. */
+export function findPeakAxleLeg(load: Load) {
+  return findMaxBy(
+    listAxleLegs(load, [...load.vehicle.axles.keys()]),
+    ({ leg, axleIndex }) => leg.axleLoads[axleIndex].ratio,
+  );
+}
+
 /** The worst axle and leg among `axleIndexes` at `level`, if any is at that level. */
 function findAxleWarnings(
   load: Load,
   axleIndexes: number[],
   level: Exclude<AxleLevel, 'ok'>,
 ): PlanWarning[] {
-  const candidates = load.legs
-    .flatMap((leg) => axleIndexes.map((axleIndex) => ({ leg, axleIndex })))
-    .filter(({ leg, axleIndex }) => leg.axleLoads[axleIndex].level === level);
+  const candidates = listAxleLegs(load, axleIndexes).filter(
+    ({ leg, axleIndex }) => leg.axleLoads[axleIndex].level === level,
+  );
   const worst = findMaxBy(candidates, ({ leg, axleIndex }) =>
     AXLE_SCORES[level](leg.axleLoads[axleIndex]),
   );

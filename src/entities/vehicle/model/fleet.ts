@@ -19,6 +19,11 @@ function getCategory(vehicle: Vehicle): VehicleCategory {
   return vehicle.kind === 'container' ? 'containers' : 'trucks';
 }
 
+/** A count that was chosen earlier never exceeds the vehicles that are available now. */
+export function getChosenCount(vehicle: Vehicle, choice: VehicleChoice): number {
+  return Math.min(choice.countsByVehicleId[vehicle.id] ?? 0, vehicle.available);
+}
+
 /** The vehicles that a calculation may use, each with `available` set to its allowed count. */
 export function getAllowedVehicles(fleet: Fleet, choice: VehicleChoice): Vehicle[] {
   const fleetVehicles = [...fleet.ownVehicles, ...fleet.marketVehicles];
@@ -29,7 +34,7 @@ export function getAllowedVehicles(fleet: Fleet, choice: VehicleChoice): Vehicle
         )
       : [...choice.restoredVehicles, ...fleetVehicles].map((vehicle) => ({
           ...vehicle,
-          available: choice.countsByVehicleId[vehicle.id] ?? 0,
+          available: getChosenCount(vehicle, choice),
         }));
   return candidates.filter((vehicle) => vehicle.available > 0);
 }

@@ -19,6 +19,11 @@ export const plan: Catalog['plan'] = {
     overloaded: 'Überladen',
     'too-light': 'Zu leicht',
   },
+  ends: {
+    front: 'Stirnwand',
+    cab: 'Fahrerhaus',
+    door: 'Tür',
+  },
   position: {
     atFront: 'An der Stirnwand',
     fromFront: '{{distance}} ab Stirnwand',

@@ -17,6 +17,11 @@ export const plan = {
     overloaded: 'Over its limit',
     'too-light': 'Too light',
   },
+  ends: {
+    front: 'Front wall',
+    cab: 'Cab',
+    door: 'Door',
+  },
   position: {
     atFront: 'At the front wall',
     fromFront: '{{distance}} from front',

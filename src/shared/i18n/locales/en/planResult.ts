@@ -1,1 +1,60 @@
-export const planResult = {};
+export const planResult = {
+  title: 'Plan result',
+  export: 'Export',
+  viewIn3d: 'View in 3D',
+  estimate: 'Estimate',
+  summary: {
+    totalCost: 'Total cost',
+    estimatedCost: 'Estimated cost',
+    allLoaded_one: '{{count, number}} unit loaded',
+    allLoaded_other: 'All {{count, number}} units loaded',
+    partlyLoaded: '{{loadedCount, number}} of {{totalCount, number}} loaded',
+    imported: 'Imported',
+    overLimit_one: '{{count, number}} vehicle is outside its weight limits.',
+    overLimit_other: '{{count, number}} vehicles are outside their weight limits.',
+  },
+  save: {
+    title: 'Save plan',
+    renameTitle: 'Rename plan',
+    saved: 'Saved',
+    confirmation: 'Saved under Plans',
+  },
+  unloaded: {
+    title: 'Not loaded',
+    nothingTitle: 'Nothing could be loaded',
+    showAll: 'Show all {{itemCount, number}} items',
+    hint: 'Allow more or larger vehicles and calculate again, or send these with the next load.',
+    changeVehicles: 'Change vehicles',
+    copyAndReplan: 'Plan again in a new folder',
+  },
+  vehicle: {
+    position: 'Vehicle {{number}} of {{vehicleCount}}',
+    origin: {
+      own: 'Own fleet',
+      market: 'Market',
+    },
+    open3d: 'View {{name}} in 3D',
+    legs: 'Leg of the route',
+    onBoard: 'On board',
+    estimatedAxles: 'Axle figures are estimates. Confirm them under Fleet.',
+    peakAxle: 'Highest axle load: {{axle}}, {{percent}} {{leg}}.',
+  },
+  gauge: {
+    volume: 'Volume',
+    weight: 'Weight',
+    offCenter: 'Off center',
+  },
+  profile: {
+    title: 'Weight along the length',
+    frontHalf: 'Front half {{percent}}',
+    rearHalf: 'Rear half {{percent}}',
+    centerOfGravity: 'Center of gravity {{distance}} from front, {{height}} high',
+  },
+  driverList: {
+    title: 'Driver’s list',
+    detail: 'What comes off at each stop',
+    floorPlan:
+      'Seen from above, this stop’s cargo is between {{start}} and {{end}} from the front.',
+    fromAbove: 'Seen from above',
+  },
+};

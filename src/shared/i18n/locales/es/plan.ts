@@ -19,6 +19,11 @@ export const plan: Catalog['plan'] = {
     overloaded: 'Supera el límite',
     'too-light': 'Poco peso',
   },
+  ends: {
+    front: 'Frontal',
+    cab: 'Cabina',
+    door: 'Puerta',
+  },
   position: {
     atFront: 'Contra el frontal',
     fromFront: 'A {{distance}} del frontal',

@@ -1,0 +1,86 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ReplanButton } from './ReplanButton';
+import type { UnloadedLine } from './resultRows';
+import { describeUnit } from '../../entities/cargo';
+import { StopBadge } from '../../entities/cargo/ui/StopBadge';
+import { describeWarning, type PlanDocument, type PlanWarning } from '../../entities/plan';
+import { spacing } from '../../shared/theme';
+import { Banner, Button, CardSegment, Column, Row, Section, Text } from '../../shared/ui';
+import { useFormatter } from '../../shared/units/FormatterContext';
+
+/** The heading of the unloaded items, with the stops that are short. */
+export function UnloadedHeader(props: { document: PlanDocument; warnings: PlanWarning[] }) {
+  const { document, warnings } = props;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const shortStops = warnings
+    .filter(({ type }) => type === 'short-stop')
+    .map((warning) => describeWarning(warning, document, { t, formatter }));
+  const isEmpty = document.vehicles.length === 0;
+  return (
+    <Section title={t(isEmpty ? 'planResult.unloaded.nothingTitle' : 'planResult.unloaded.title')}>
+      <Banner tone="danger" message={shortStops.join('\n')} />
+    </Section>
+  );
+}
+
+export function UnloadedLineRow({ line, isFirst }: { line: UnloadedLine; isFirst: boolean }) {
+  const { item, qty, reason } = line;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    <CardSegment isFirst={isFirst} isLast={false}>
+      <Row accessible gap="md" style={styles.line}>
+        <StopBadge stop={item.stop} />
+        <Column isFlexible>
+          <Text weight="semibold" numberOfLines={2}>
+            {item.name}
+          </Text>
+          <Text variant="detail" color="textSecondary">
+            {describeUnit(item, formatter)}
+          </Text>
+          <Text variant="detail" color="danger">
+            {t(`plan.unplaced.${reason}`)}
+          </Text>
+        </Column>
+        <Text weight="semibold" style={styles.quantity}>
+          ×{formatter.formatNumber(qty)}
+        </Text>
+      </Row>
+    </CardSegment>
+  );
+}
+
+type ActionsProps = { document: PlanDocument; isCollapsed: boolean; onExpand: () => void };
+
+/** Ends the card of unloaded items with the way forward. */
+export function UnloadedActions({ document, isCollapsed, onExpand }: ActionsProps) {
+  const { t } = useTranslation();
+  const itemCount = document.plan.unplacedItems.length;
+  return (
+    <CardSegment isFirst={false} isLast style={styles.actions}>
+      {isCollapsed && (
+        <Button
+          variant="ghost"
+          size="compact"
+          trailingIcon={ChevronDown}
+          label={t('planResult.unloaded.showAll', { itemCount })}
+          onPress={onExpand}
+        />
+      )}
+      <Text variant="detail" color="textSecondary">
+        {t('planResult.unloaded.hint')}
+      </Text>
+      <ReplanButton document={document} />
+    </CardSegment>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  quantity: { flexShrink: 0 },
+  actions: { gap: spacing.md, padding: spacing.lg },
+});
