@@ -1,4 +1,5 @@
 import type { CargoDraft, StopNames } from './cargoSchema';
+import type { ItemDimensions } from '../../../../modules/packing-engine/src/geometry';
 import type { Translate } from '../../../shared/i18n/translator';
 import type { Formatter } from '../../../shared/units/formatter';
 
@@ -7,7 +8,10 @@ export function getStopName(stopNames: StopNames, stop: number, t: Translate): s
 }
 
 /** "60 × 40 × 40 cm · 14 kg", or "Ø 58.5 × 88 cm · 180 kg" for a cylinder. */
-export function describeUnit(item: CargoDraft, formatter: Formatter): string {
+export function describeUnit(
+  item: ItemDimensions & Pick<CargoDraft, 'weightKg'>,
+  formatter: Formatter,
+): string {
   const size =
     item.shape === 'cylinder'
       ? `Ø ${formatter.formatDimensions(item.lengthMm, item.heightMm)}`

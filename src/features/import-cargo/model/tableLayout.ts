@@ -1,0 +1,147 @@
+import { cleanCell, isBlank, startsWithNumber } from './cellText';
+import { readHeaderLabel, type HeaderLabel } from './headerLabel';
+import { isCombinedSize } from './measures';
+import { MAX_PREAMBLE_ROW_COUNT } from './readTable';
+import { LENGTH_UNIT_BY_WORD, WEIGHT_UNIT_BY_WORD } from './vocabulary';
+import { findMaxBy, groupBy } from '../../../shared/collections/collections';
+
+const MIN_HEADER_ROLE_COUNT = 2;
+const MIN_DATA_ROW_NUMBER_COUNT = 3;
+const MAX_SAMPLE_COUNT = 20;
+/** Spreadsheets can export thousands of empty columns. */
+const MAX_COLUMN_COUNT = 200;
+
+export type Column = HeaderLabel & {
+  index: number;
+  /** Empty without a header. */
+  header: string;
+  /** The first filled cells of the rows with figures. */
+  samples: string[];
+};
+
+export type TableLayout = {
+  rows: string[][];
+  /** The rows that form the header; none when the table starts with its data. */
+  headerIndexes: number[];
+  /** The index of the first row after the header. */
+  bodyIndex: number;
+  columns: Column[];
+  /** A row with more cells has a stray delimiter, which shifts its figures. */
+  expectedCellCount: number;
+};
+
+function isDataRow(cells: string[]): boolean {
+  return (
+    cells.filter(startsWithNumber).length >= MIN_DATA_ROW_NUMBER_COUNT || cells.some(isCombinedSize)
+  );
+}
+
+function countRoles(cells: string[]): number {
+  const roles = cells.map((cell) => readHeaderLabel(cell).role);
+  return new Set(roles.filter((role) => role && role !== 'figure' && role !== 'unrelated')).size;
+}
+
+const isTextRow = (cells: string[]) => !cells.some(startsWithNumber);
+
+function findHeaderIndex(rows: string[][]): number | undefined {
+  const preamble = rows.slice(0, MAX_PREAMBLE_ROW_COUNT);
+  let best = { index: -1, roleCount: MIN_HEADER_ROLE_COUNT - 1 };
+  for (const [index, cells] of preamble.entries()) {
+    if (isDataRow(cells)) {
+      if (best.roleCount > MIN_HEADER_ROLE_COUNT) break;
+    } else if (cells.filter(startsWithNumber).length <= 1) {
+      const roleCount = countRoles(cells);
+      if (roleCount > best.roleCount) best = { index, roleCount };
+    }
+  }
+  if (best.index >= 0) return best.index;
+
+  // A header in another language has a text above each figure of the first data row.
+  const dataIndex = preamble.findIndex(isDataRow);
+  const cellsAbove = preamble[dataIndex - 1];
+  const isHeader =
+    cellsAbove &&
+    isTextRow(cellsAbove) &&
+    cellsAbove.filter(Boolean).length >= MIN_DATA_ROW_NUMBER_COUNT;
+  return isHeader ? dataIndex - 1 : undefined;
+}
+
+/** A merged cell, such as "Dimensions (cm)" above L, W and H, is exported in its first column only. */
+function mergeHeaderRows(upperCells: string[], lowerCells: string[]): string[] {
+  let groupText = '';
+  return Array.from({ length: Math.max(upperCells.length, lowerCells.length) }, (_, index) => {
+    const upperText = upperCells[index] ?? '';
+    const lowerText = lowerCells[index] ?? '';
+    groupText = upperText || groupText;
+    if (isBlank(lowerText)) return upperText;
+    const mergedText = `${groupText} ${lowerText}`.trim();
+    const lowerRole = readHeaderLabel(lowerText).role;
+    const isInGroup = upperText || !lowerRole || lowerRole === readHeaderLabel(mergedText).role;
+    return isInGroup ? mergedText : lowerText;
+  });
+}
+
+export function isUnitCell(cell: string): boolean {
+  const word = cell.toLowerCase().replace(/^in |[()[\].]/g, '');
+  return LENGTH_UNIT_BY_WORD.has(word) || WEIGHT_UNIT_BY_WORD.has(word);
+}
+
+/** True for a row of units, group names or translations beside the main header row. */
+function continuesHeader(cells: string[] | undefined): cells is string[] {
+  if (!cells || !isTextRow(cells) || cells.some((cell) => cell.endsWith(':'))) return false;
+  // A title, or the heading of a group of rows, fills the first cell only.
+  return cells
+    .slice(1)
+    .some(
+      (cell) =>
+        isUnitCell(cell) || readHeaderLabel(cell).terms.length > 0 || readHeaderLabel(cell).role,
+    );
+}
+
+function readHeader(rows: string[][]): { headers: string[]; headerIndexes: number[] } {
+  const mainIndex = findHeaderIndex(rows);
+  if (mainIndex === undefined) return { headers: [], headerIndexes: [] };
+  let headers = rows[mainIndex];
+  const headerIndexes = [mainIndex];
+  for (const index of [mainIndex - 1, mainIndex + 1, mainIndex + 2]) {
+    const cells = rows[index];
+    const isAdjacent = headerIndexes.some((headerIndex) => Math.abs(headerIndex - index) === 1);
+    if (!isAdjacent || !continuesHeader(cells)) continue;
+    const merged =
+      index < mainIndex ? mergeHeaderRows(cells, headers) : mergeHeaderRows(headers, cells);
+    if (countRoles(merged) < countRoles(headers)) continue;
+    headers = merged;
+    headerIndexes.push(index);
+  }
+  return { headers, headerIndexes };
+}
+
+function collectSamples(rows: string[][], columnIndex: number): string[] {
+  const samples: string[] = [];
+  for (const cells of rows) {
+    if (samples.length === MAX_SAMPLE_COUNT) break;
+    if (cells[columnIndex]) samples.push(cells[columnIndex]);
+  }
+  return samples;
+}
+
+/** Finds the header of `table` and describes its columns. */
+export function detectLayout(table: string[][]): TableLayout {
+  const rows = table.map((cells) => cells.slice(0, MAX_COLUMN_COUNT).map(cleanCell));
+  const { headers, headerIndexes } = readHeader(rows);
+  const bodyIndex = Math.max(-1, ...headerIndexes) + 1;
+  const figureRows = rows.slice(bodyIndex).filter((cells) => !isTextRow(cells));
+  const rowsByCellCount = [...groupBy(figureRows, (cells) => cells.length)];
+  const [usualCellCount = 0] = findMaxBy(rowsByCellCount, ([, group]) => group.length) ?? [];
+  const columns = Array.from({ length: headers.length || usualCellCount }, (_, index) => {
+    const header = headers[index] ?? '';
+    return {
+      ...readHeaderLabel(header),
+      index,
+      header,
+      samples: collectSamples(figureRows, index),
+    };
+  });
+  const expectedCellCount = Math.max(headers.length, usualCellCount);
+  return { rows, headerIndexes, bodyIndex, columns, expectedCellCount };
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+
+import { addCargoItems, type Folder } from '../../../entities/cargo';
+import {
+  Button,
+  Text,
+  useDialog,
+  useSingleFlight,
+  useToast,
+  useUnsavedChangesGuard,
+  useWriteGuard,
+} from '../../../shared/ui';
+import { useFormatter } from '../../../shared/units/FormatterContext';
+import { useStoreDispatch } from '../../../store/hooks';
+import type { ImportState } from '../model/useImportPreview';
+
+const MAX_LISTED_ROW_COUNT = 10;
+
+type Props = { folder: Folder; state: ImportState; onImported: () => void };
+
+/** The totals of the rows that are ready, above the button that confirms an answer or imports. */
+export function ImportFooter({ folder, state, onImported }: Props) {
+  const { t } = useTranslation();
+  const { formatWeight, formatVolume } = useFormatter();
+  const dispatch = useStoreDispatch();
+  const guardWrite = useWriteGuard();
+  const showToast = useToast();
+  const { showMessage } = useDialog();
+  const { preview, question, corrections, choices } = state;
+  const { drafts, rows, totals, stopNames, rules } = preview;
+  const allowLeaving = useUnsavedChangesGuard(
+    corrections.size > 0 || choices.mapping !== undefined,
+  );
+
+  function reportResult() {
+    const title = t('importCargo.imported', { count: drafts.length });
+    const leftOut = rows.filter(({ draft }) => !draft).map(({ rowNumber }) => rowNumber);
+    if (leftOut.length === 0) return showToast(title);
+    const ellipsis = leftOut.length > MAX_LISTED_ROW_COUNT ? ', …' : '';
+    const rowList = leftOut.slice(0, MAX_LISTED_ROW_COUNT).join(', ') + ellipsis;
+    showMessage({
+      title,
+      message: t('importCargo.leftOut', { count: leftOut.length, rows: rowList }),
+    });
+  }
+
+  const [importRows, isImporting] = useSingleFlight(async () => {
+    if (!(await guardWrite(dispatch(addCargoItems({ ...folder, stopNames }, drafts))))) return;
+    allowLeaving();
+    onImported();
+    reportResult();
+  });
+
+  return (
+    <>
+      {drafts.length > 0 && (
+        <Text variant="detail" weight="semibold" align="center" aria-live="polite">
+          {[
+            t('common.unitCount', { count: totals.unitCount }),
+            formatWeight(totals.weightKg),
+            formatVolume(totals.volumeMm3),
+          ].join('  ·  ')}
+        </Text>
+      )}
+      {question ? (
+        <Button
+          label={t(`importCargo.question.${question}.confirm`)}
+          isDisabled={question === 'decimalSeparator' && !rules.decimalSeparator}
+          onPress={state.confirmAnswer}
+        />
+      ) : (
+        <Button
+          label={t('importCargo.import', { count: drafts.length })}
+          isDisabled={drafts.length === 0}
+          isBusy={isImporting}
+          onPress={importRows}
+        />
+      )}
+    </>
+  );
+}
