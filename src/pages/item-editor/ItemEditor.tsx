@@ -3,10 +3,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import {
   addCargoItems,
   saveCargo,
+  selectFolderItems,
   type CargoDraft,
   type CargoItem,
   type Folder,
@@ -26,7 +28,7 @@ import {
   useUnsavedChangesGuard,
   useWriteGuard,
 } from '../../shared/ui';
-import { useStoreDispatch } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 
 type Props = {
   /** null for the library. */
@@ -43,6 +45,7 @@ export function ItemEditor({ folder, folderItems, item, initialValues }: Props) 
   const guardWrite = useWriteGuard();
   const showToast = useToast();
   const confirmDeletion = useItemDeletion();
+  const libraryItems = useStoreSelector((state) => selectFolderItems(state, null));
   const form = useForm<ItemFormValues, unknown, CargoDraft>({
     resolver: zodResolver(itemFormSchema),
     defaultValues: initialValues,
@@ -69,7 +72,9 @@ export function ItemEditor({ folder, folderItems, item, initialValues }: Props) 
   }
 
   async function copyToLibrary(draft: CargoDraft) {
-    if (await guardWrite(dispatch(addCargoItems(null, [{ ...draft, stop: 1 }])))) {
+    const template = { ...draft, stop: 1 };
+    const isSaved = libraryItems.some((saved) => shallowEqual(saved, { ...saved, ...template }));
+    if (isSaved || (await guardWrite(dispatch(addCargoItems(null, [template]))))) {
       showToast(t('cargo.editor.savedToLibrary', { name: draft.name }));
     }
   }

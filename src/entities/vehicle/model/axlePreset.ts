@@ -34,7 +34,10 @@ function findNearestTruck(body: BodyFigures): EngineVehicle {
 }
 
 /** Moves the rearmost axle group to the same share of the new length, keeping its spacing. */
-function moveRearAxles(truck: EngineVehicle, innerLMm: number): Axle[] {
+export function moveRearAxles(
+  truck: AxleSetup & Pick<Vehicle, 'innerLMm'>,
+  innerLMm: number,
+): Axle[] {
   const rearIndexes = groupAxles(truck).at(-1) ?? [];
   const meanPosMm = sumBy(rearIndexes, (index) => truck.axles[index].posMm) / rearIndexes.length;
   const stepCount = Math.round((meanPosMm * (innerLMm / truck.innerLMm - 1)) / POSITION_STEP_MM);

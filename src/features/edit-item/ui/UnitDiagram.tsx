@@ -1,5 +1,6 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import { cargoItemSchema } from '../../../entities/cargo';
@@ -11,9 +12,9 @@ import {
   type Sides,
 } from '../../../entities/cargo/ui/UnitPicture';
 import { opacities, spacing } from '../../../shared/theme';
-import { Card, DimensionLine } from '../../../shared/ui';
+import { Card, DimensionLine, Tag } from '../../../shared/ui';
 import { useFormatter } from '../../../shared/units/FormatterContext';
-import type { ItemFormValues } from '../model/itemForm';
+import { isUprightOnly, type ItemFormValues } from '../model/itemForm';
 
 const VIEW = { width: 276, height: 160 };
 /** The part of the view that the unit fills; the rest is for labels. */
@@ -104,10 +105,16 @@ export function UnitDiagram({ values, color }: { values: ItemFormValues; color: 
         </G>
         <Lines sides={sides} labels={{ length, width, height }} />
       </Svg>
+      {isUprightOnly(values) && (
+        <View style={styles.tag}>
+          <Tag icon={ArrowUp} tone="accent" label={t('cargo.tags.upright')} />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingHorizontal: 0, paddingVertical: spacing.xs },
+  tag: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

@@ -25,7 +25,7 @@ export function KindTiles({ kind: selectedKind, onChange }: Props) {
             onPress={() => onChange(kind)}
             style={[styles.tile, isSelected && styles.selected]}
           >
-            <VehiclePicture vehicle={getTypicalVehicle(kind)} width={112} height={32} />
+            <VehiclePicture vehicle={getTypicalVehicle(kind)} width={116} height={36} />
             <Text
               variant="detail"
               weight="semibold"

@@ -13,7 +13,7 @@ export const cargo: Catalog['cargo'] = {
       'Ein Ordner enthält die Ladung einer Tour. Tippen Sie sie ein, fügen Sie eine Tabelle ein oder scannen Sie sie.',
     create: 'Neuer Ordner',
     createAction: 'Anlegen',
-    namePlaceholder: 'Dienstagstour Nord',
+    namePlaceholder: 'z. B. Dienstagstour Nord',
     rename: 'Ordner umbenennen',
     delete: 'Ordner löschen',
     deleteTitle: '„{{name}}“ löschen?',
@@ -87,7 +87,7 @@ export const cargo: Catalog['cargo'] = {
   editor: {
     newTitle: 'Neue Position',
     editTitle: 'Position bearbeiten',
-    namePlaceholder: 'Küchenkartons',
+    namePlaceholder: 'z. B. Küchenkartons',
     shape: 'Form',
     box: 'Quader',
     cylinder: 'Zylinder',

@@ -51,7 +51,7 @@ export const fleet: Catalog['fleet'] = {
     editTitle: 'Fahrzeug bearbeiten',
     marketVehicle: 'Marktfahrzeug',
     kind: 'Typ',
-    namePlaceholder: '18-Tonner',
+    namePlaceholder: 'z. B. 18-Tonner',
     cargoSpace: 'Laderaum',
     length: 'Länge',
     width: 'Breite',

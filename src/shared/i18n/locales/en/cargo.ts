@@ -10,7 +10,7 @@ export const cargo = {
     emptyMessage: 'A folder holds the cargo for one trip. Type it in, paste a table, or scan it.',
     create: 'New folder',
     createAction: 'Create',
-    namePlaceholder: 'Tuesday north route',
+    namePlaceholder: 'e.g. Tuesday north route',
     rename: 'Rename folder',
     delete: 'Delete folder',
     deleteTitle: 'Delete “{{name}}”?',
@@ -82,7 +82,7 @@ export const cargo = {
   editor: {
     newTitle: 'New item',
     editTitle: 'Edit item',
-    namePlaceholder: 'Kitchen cartons',
+    namePlaceholder: 'e.g. Kitchen cartons',
     shape: 'Shape',
     box: 'Box',
     cylinder: 'Cylinder',

@@ -46,7 +46,7 @@ export const fleet = {
     editTitle: 'Edit vehicle',
     marketVehicle: 'Market vehicle',
     kind: 'Type',
-    namePlaceholder: '18 t rigid',
+    namePlaceholder: 'e.g. 18 t rigid',
     cargoSpace: 'Cargo space',
     length: 'Length',
     width: 'Width',

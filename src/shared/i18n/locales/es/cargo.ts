@@ -12,7 +12,7 @@ export const cargo: Catalog['cargo'] = {
     emptyMessage: 'Una carpeta guarda la carga de un viaje. Escríbela, pega una tabla o escanéala.',
     create: 'Nueva carpeta',
     createAction: 'Crear',
-    namePlaceholder: 'Ruta norte del martes',
+    namePlaceholder: 'p. ej., Ruta norte del martes',
     rename: 'Renombrar carpeta',
     delete: 'Eliminar carpeta',
     deleteTitle: '¿Eliminar «{{name}}»?',
@@ -86,7 +86,7 @@ export const cargo: Catalog['cargo'] = {
   editor: {
     newTitle: 'Nuevo artículo',
     editTitle: 'Editar artículo',
-    namePlaceholder: 'Cajas de cocina',
+    namePlaceholder: 'p. ej., Cajas de cocina',
     shape: 'Forma',
     box: 'Caja',
     cylinder: 'Cilindro',

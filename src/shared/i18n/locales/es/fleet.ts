@@ -49,7 +49,7 @@ export const fleet: Catalog['fleet'] = {
     editTitle: 'Editar vehículo',
     marketVehicle: 'Vehículo de mercado',
     kind: 'Tipo',
-    namePlaceholder: 'Rígido de 18 t',
+    namePlaceholder: 'p. ej., Rígido de 18 t',
     cargoSpace: 'Espacio de carga',
     length: 'Largo',
     width: 'Ancho',
