@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import '../src/platform/polyfills';
+import './browser/polyfills';
 
 import { registerRootComponent } from 'expo';
 
