@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { browserFiles } from './browser/browserFiles';
+import { captureCanvasFrame } from './browser/captureCanvasFrame';
 import { desktopEngine } from './browser/desktopEngine';
 import { standInArMeasure } from './stand-ins/standInArMeasure';
 import { standInBilling } from './stand-ins/standInBilling';
@@ -19,6 +20,7 @@ function createBrowserServices(): Services {
     ocrReader: standInOcrReader,
     camera: standInCamera,
     files: browserFiles,
+    captureGlFrame: captureCanvasFrame,
   };
 }
 

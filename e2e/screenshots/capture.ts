@@ -14,10 +14,12 @@ export const test = flowTest.extend<{ t: Translate }>({
   t: ({ locale }, runTest) => runTest(createTranslator(locale ?? 'en').t),
 });
 
+export function getOutputPath(fileName: string): string {
+  return path.join(OUTPUT_DIRECTORY, test.info().project.name, fileName);
+}
+
 /** Saves screenshots/<project>/<name>.png. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
-  await page.screenshot({
-    path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
-  });
+  await page.screenshot({ path: getOutputPath(`${name}.png`) });
 }

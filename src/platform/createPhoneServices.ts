@@ -1,3 +1,4 @@
+import { captureGlFrame } from './captureGlFrame';
 import { createPortableServices } from './createPortableServices';
 import { phoneCamera } from './phoneCamera';
 import { phoneFiles } from './phoneFiles';
@@ -16,5 +17,6 @@ export function createPhoneServices(): Services {
     ocrReader: createOcrReader(),
     camera: phoneCamera,
     files: phoneFiles,
+    captureGlFrame,
   };
 }

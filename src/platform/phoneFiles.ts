@@ -44,8 +44,9 @@ export const phoneFiles: Files = {
     await shareAsync(file.uri, { mimeType });
   },
 
-  async sharePdf({ fileName, html, pageSize }) {
-    const { uri } = await printToFileAsync({ html, ...pageSize });
+  async sharePdf({ fileName, html, pageSize, marginPt }) {
+    const margins = { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt };
+    const { uri } = await printToFileAsync({ html, margins, ...pageSize });
     const file = createExportFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

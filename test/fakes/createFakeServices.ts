@@ -43,6 +43,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
       shareText: async () => undefined,
       sharePdf: async () => undefined,
     },
+    captureGlFrame: async () => 'data:image/jpeg;base64,',
     ...overrides,
   };
 }

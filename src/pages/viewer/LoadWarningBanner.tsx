@@ -21,13 +21,13 @@ export function LoadWarningBanner({ document, load, onPress }: Props) {
   if (warnings.length === 0) return null;
 
   const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
-  const hasTitle = warnings.length > 1;
+  const hasTitle = isTall && warnings.length > 1;
   return (
     <WarningBanner
       warning={warnings[0]}
       document={document}
       title={hasTitle ? t('viewer.warningCount', { count: warnings.length }) : undefined}
-      maxLineCount={isTall && !hasTitle ? 2 : 1}
+      maxLineCount={isTall ? 2 : 1}
       onPress={onPress}
     />
   );

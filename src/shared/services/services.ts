@@ -1,4 +1,5 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
 
 import type { Camera } from './camera';
 import type { ArMeasure } from '../../../modules/ar-measure/src/types';
@@ -40,8 +41,16 @@ export interface Files {
     fileName: string;
     html: string;
     pageSize: { width: number; height: number };
+    /** Must equal the margin of the `@page` rule in `html`, which iOS does not read. */
+    marginPt: number;
   }): Promise<void>;
 }
+
+/** Resolves to a JPEG data URI of what `drawFrame` draws on `gl`. It may call that more than once. */
+export type CaptureGlFrame = (
+  gl: ExpoWebGLRenderingContext,
+  drawFrame: () => void,
+) => Promise<string>;
 
 /** Everything that differs between a phone, the dev entry and a test. */
 export type Services = {
@@ -55,6 +64,7 @@ export type Services = {
   crypto: Crypto;
   deviceLocale: DeviceLocale;
   files: Files;
+  captureGlFrame: CaptureGlFrame;
 };
 
 /** An async thunk that reads the `State` part of the store. */

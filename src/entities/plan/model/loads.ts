@@ -47,6 +47,14 @@ export type Load = {
   getState: (unitCount: number) => LoadState;
 };
 
+/** Indexes into a list; `end` is exclusive. */
+export type IndexRange = { start: number; end: number };
+
+/** The indexes of a step's or stop's units in the loading order. */
+export function getUnitRange({ firstUnitIndex, units }: UnitRange): IndexRange {
+  return { start: firstUnitIndex, end: firstUnitIndex + units.length };
+}
+
 function splitIntoRanges(
   units: PlacedUnit[],
   isSameRange: (first: PlacedUnit, second: PlacedUnit) => boolean,

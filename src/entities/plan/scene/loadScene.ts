@@ -14,7 +14,7 @@ import { createUnitGeometries } from './unitGeometries';
 import { createFadedMaterial, createSolidMaterial } from './unitMaterial';
 import { createVehicleMeshes } from './vehicleMeshes';
 import type { Colors } from '../../../shared/theme/colors';
-import type { Load } from '../model/loads';
+import type { IndexRange, Load } from '../model/loads';
 import type { Point } from '../model/placedUnits';
 
 /** Points, on each of the two faces that meet at an edge. */
@@ -25,9 +25,6 @@ const FOCUS_LIGHTENING = 0.3;
 const NEAR_PLANE_RATIO = 0.05;
 /** Beyond the target; more than the longest vehicle. */
 const FAR_PLANE_MARGIN_MM = 60_000;
-
-/** Indexes into the loading order; `end` is exclusive. */
-export type IndexRange = { start: number; end: number };
 
 /** What a frame shows of the load. */
 export type SceneState = {

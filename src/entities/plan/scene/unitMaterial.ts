@@ -35,7 +35,7 @@ const VERTEX_SHADER = /* glsl */ `
     point.x += remainder * remainder * unitSlide.z;
 
     vec3 color = isUnitIn(focusedUnits)
-      ? mix(unitColor, vec3(1.0), focusLightening)
+      ? unitColor + focusLightening * (0.2 + unitColor)
       : mix(unitColor, vec3(0.84, 0.86, 0.89), contextMuting);
     vColor = color * min(brightness, 1.0) + max(brightness - 1.0, 0.0) * (1.0 - 0.5 * color);
     vFacePosition = facePosition;

@@ -32,9 +32,9 @@ export function getPartColor({ material }: VehiclePart, colors: Colors): string 
   return {
     cab: colors.vehicleCab,
     glass: colors.vehicleGlass,
-    tire: shadeColor(colors.vehicleTire, 0.1),
+    tire: shadeColor(colors.vehicleTire, 0.2),
     hub: shadeColor(colors.vehicleChassis, 0.35),
-    chassis: shadeColor(colors.vehicleChassis, -0.45),
+    chassis: shadeColor(colors.vehicleChassis, -0.3),
     deck: colors.vehicleBody,
     frame: shadeColor(colors.vehicleChassis, 0.15),
     door: colors.accentFill,

@@ -1,6 +1,5 @@
-import type { PlacedUnit } from '../../../entities/plan';
+import type { IndexRange, PlacedUnit } from '../../../entities/plan';
 import type { Ray } from '../../../entities/plan/scene/camera';
-import type { IndexRange } from '../../../entities/plan/scene/loadScene';
 import { AXES } from '../../../entities/plan/scene/vectors';
 import { FACE_AXES } from '../../../shared/drawing/shapes';
 

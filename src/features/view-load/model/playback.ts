@@ -1,12 +1,6 @@
-import {
-  findStopBoundary,
-  getStepsOnBoard,
-  getUnitCount,
-  getUnitRange,
-  type Timeline,
-} from './timeline';
-import type { LoadState, Step } from '../../../entities/plan';
-import type { IndexRange, SceneState } from '../../../entities/plan/scene/loadScene';
+import { findStopBoundary, getStepsOnBoard, getUnitCount, type Timeline } from './timeline';
+import { getUnitRange, type IndexRange, type LoadState, type Step } from '../../../entities/plan';
+import type { SceneState } from '../../../entities/plan/scene/loadScene';
 import { clamp } from '../../../shared/collections/collections';
 
 const SPEEDS = [1, 2, 4, 0.5];

@@ -1,12 +1,11 @@
-import type { Load, Step } from '../../../entities/plan';
-import type { IndexRange } from '../../../entities/plan/scene/loadScene';
+import { getUnitRange, type IndexRange, type Load, type Step } from '../../../entities/plan';
 
 export const PLAYBACK_MODES = ['loading', 'unloading'] as const;
 
 export type PlaybackMode = (typeof PLAYBACK_MODES)[number];
 
 /** One stop's part of a timeline, as indexes into its steps. */
-export type Segment = IndexRange & { stop: number };
+type Segment = IndexRange & { stop: number };
 
 export type Timeline = {
   load: Load;
@@ -19,10 +18,6 @@ export type Timeline = {
   visibleUnits: IndexRange;
 };
 
-export function getUnitRange(range: Pick<Step, 'firstUnitIndex' | 'units'>): IndexRange {
-  return { start: range.firstUnitIndex, end: range.firstUnitIndex + range.units.length };
-}
-
 export function createTimeline(load: Load, mode: PlaybackMode, stop: number | null): Timeline {
   const isolatedStop = load.stops.find((loadStop) => loadStop.stop === stop);
   const loadingSteps = (isolatedStop ?? load).steps;
@@ -33,7 +28,9 @@ export function createTimeline(load: Load, mode: PlaybackMode, stop: number | nu
     if (segment?.stop === item.stop) segment.end = index + 1;
     else segments.push({ stop: item.stop, start: index, end: index + 1 });
   });
-  const visibleUnits = getUnitRange(isolatedStop ?? { firstUnitIndex: 0, units: load.units });
+  const visibleUnits = isolatedStop
+    ? getUnitRange(isolatedStop)
+    : { start: 0, end: load.units.length };
   return { load, mode, stop, steps, segments, visibleUnits };
 }
 

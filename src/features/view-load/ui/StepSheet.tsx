@@ -25,16 +25,26 @@ function StepRow({ step, timeline, isCurrent, onPress }: RowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const context = { t, formatter: useFormatter() };
-  const title = `${getStepNumber(timeline, step)}. ${getStepTitle(step, context)}`;
+  const number = getStepNumber(timeline, step);
+  const title = getStepTitle(step, context);
   const position = describePosition(step.units, timeline.load.vehicle, context);
   const orientation = describeOrientation(step.units[0], t);
   return (
     <Touchable
-      label={`${title}, ${position}, ${orientation}`}
+      label={[t('viewer.stepNumber', { number }), title, position, orientation].join(', ')}
       onPress={onPress}
       style={[styles.row, isCurrent && styles.currentRow]}
     >
-      <UnitPicture item={step.item} color={step.units[0].color} size={34} />
+      <Text
+        isTabular
+        variant="detail"
+        weight="semibold"
+        color="textSecondary"
+        align="center"
+        style={styles.number}
+      >
+        {number}
+      </Text>
       <Column isFlexible>
         <Text weight="medium">{title}</Text>
         <Text variant="detail" color="textSecondary">
@@ -44,6 +54,7 @@ function StepRow({ step, timeline, isCurrent, onPress }: RowProps) {
           {orientation}
         </Text>
       </Column>
+      <UnitPicture item={step.item} color={step.units[0].color} size={34} />
     </Touchable>
   );
 }
@@ -124,11 +135,12 @@ const useStyles = defineStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     marginHorizontal: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  number: { minWidth: 22, flexShrink: 0 },
   currentRow: { backgroundColor: colors.surfaceSubtle },
 }));

@@ -112,7 +112,7 @@ const useStyles = defineStyles((colors) => ({
     width: '100%',
     height: '100%',
     backgroundColor: colors.surface,
-    opacity: 0.5,
+    opacity: 0.4,
   },
   thumb: {
     ...THUMB,

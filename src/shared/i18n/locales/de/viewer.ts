@@ -28,6 +28,7 @@ export const viewer: Catalog['viewer'] = {
     xRay: 'Packstück antippen für den Röntgenblick.',
     play: 'Abspielen oder die Zeitleiste ziehen.',
   },
+  stepNumber: 'Schritt {{number, number}}',
   stepProgress: 'Schritt {{number, number}} von {{total, number}}',
   stepCount_one: '{{count, number}} Schritt',
   stepCount_other: '{{count, number}} Schritte',

@@ -26,6 +26,7 @@ export const viewer = {
     xRay: 'Drag to turn, pinch to zoom, tap a unit for X-ray.',
     play: 'Press play, or drag the timeline.',
   },
+  stepNumber: 'Step {{number, number}}',
   stepProgress: 'Step {{number, number}} of {{total, number}}',
   stepCount_one: '{{count, number}} step',
   stepCount_other: '{{count, number}} steps',

@@ -28,6 +28,7 @@ export const viewer: Catalog['viewer'] = {
     xRay: 'Toca un bulto para verlo con rayos X.',
     play: 'Reproduce o arrastra la línea de tiempo.',
   },
+  stepNumber: 'Paso {{number, number}}',
   stepProgress: 'Paso {{number, number}} de {{total, number}}',
   stepCount_one: '{{count, number}} paso',
   stepCount_other: '{{count, number}} pasos',

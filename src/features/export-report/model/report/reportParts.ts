@@ -1,0 +1,65 @@
+// Markup that several sections of the report share.
+import { markup, type Html } from './html';
+import type { ReportContext } from './reportContext';
+import { colors } from './reportStyles';
+import { describeUnit, type CargoItem } from '../../../../entities/cargo';
+import {
+  describeWarning,
+  type Load,
+  type PlanWarning,
+  type Severity,
+} from '../../../../entities/plan';
+import { getRequired } from '../../../../shared/collections/collections';
+import { getStopColor, getTextColorOn } from '../../../../shared/theme/colors';
+
+/** They tell severities apart where the report is printed in grayscale. */
+export const SEVERITY_SYMBOLS: Record<Severity, string> = { danger: '▲', warning: '△', info: '•' };
+
+/** The quartered circle that marks a center of gravity, 16 wide around the origin. */
+export const GRAVITY_SYMBOL = markup`<circle r="7.5" fill="${colors.surface}" stroke="${colors.text}"/>
+  <path d="M0 -6A6 6 0 0 1 6 0H-6A6 6 0 0 0 0 6Z" fill="${colors.text}"/>`;
+
+export function renderHeader(eyebrow: string, reference: string, content: Html): Html {
+  return markup`<header>
+    <p class="eyebrow"><b>${eyebrow}</b><span class="muted">${reference}</span></p>
+    ${content}
+  </header>`;
+}
+
+export function renderStopBadge(stop: number): Html {
+  const color = getStopColor(stop);
+  return markup`<span class="badge" style="background: ${color}; color: ${getTextColorOn(color)}">${stop}</span>`;
+}
+
+export function renderPicture(key: string, className: string, { pictures }: ReportContext): Html {
+  return markup`<img class="${className}" alt="" src="${getRequired(pictures, key)}">`;
+}
+
+/** `subject` names the vehicle where the surrounding section does not. */
+export function renderWarning(
+  warning: PlanWarning,
+  context: ReportContext,
+  subject?: string,
+): Html {
+  const { severity } = warning;
+  const text = describeWarning(warning, context.document, context);
+  return markup`<p class="alert ${severity}">${SEVERITY_SYMBOLS[severity]} ${subject && `${subject}: `}${text}</p>`;
+}
+
+/** "2 · 18 t rigid", or only the name in a plan with one vehicle. */
+export function getLoadName({ index, vehicle }: Load, { document }: ReportContext): string {
+  return document.vehicles.length > 1 ? `${index + 1} · ${vehicle.name}` : vehicle.name;
+}
+
+export function renderItemName(
+  item: CargoItem,
+  { t, formatter }: ReportContext,
+  color?: string,
+): Html {
+  const details = [
+    describeUnit(item, formatter),
+    ...(item.noTopLoad ? [t('report.noTopLoad')] : []),
+  ];
+  const swatch = color && markup`<span class="swatch" style="background: ${color}"></span>`;
+  return markup`${swatch}<b>${item.name}</b><br><span class="muted">${details.join(' · ')}</span>`;
+}
