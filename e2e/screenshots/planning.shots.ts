@@ -33,7 +33,7 @@ async function captureScrolled(page: Page, name: string, scrollCount = 1) {
 test('setup and result of a route', async ({ page, t }) => {
   await openApp(page);
   await openSetup(page, ROUTE);
-  await captureScrolled(page, 'setup-recommend');
+  await captureScreen(page, 'setup-recommend');
   await page.getByRole('button', { name: /Northgate store/ }).click();
   await captureScreen(page, 'setup-move-stop');
   await pressButton(page, t('common.close'));
@@ -42,8 +42,8 @@ test('setup and result of a route', async ({ page, t }) => {
   await captureScreen(page, 'setup-no-vehicles');
   await pressButton(page, t('common.increase', { label: '18 t rigid' }));
   await pressButton(page, t('planSetup.vehicles.addMarket'));
-  await pressButton(page, t('common.increase', { label: t('fleet.catalog.truck-7-5-t') }));
   await captureScreen(page, 'setup-market');
+  await pressButton(page, t('common.increase', { label: t('fleet.catalog.van-3-5-t') }));
   await pressButton(page, t('common.close'));
   await captureScreen(page, 'setup-selected');
 

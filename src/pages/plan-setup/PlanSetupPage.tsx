@@ -67,6 +67,7 @@ export function PlanSetupPage({ folder }: { folder: Folder }) {
         <TrialNotice input={input} />
       )}
       <Button
+        variant={isCalculating ? 'secondary' : 'primary'}
         label={t(isCalculating ? 'planSetup.calculating' : 'planSetup.calculate')}
         isDisabled={check.blocker !== null}
         isBusy={isCalculating}

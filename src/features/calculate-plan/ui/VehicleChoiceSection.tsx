@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Truck from 'lucide-react-native/icons/truck';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { VehicleCountList } from './VehicleCountList';
 import {
@@ -28,36 +30,48 @@ type Mode = VehicleChoice['mode'];
 
 const MODE_ICONS: Record<Mode, LucideIcon> = { recommend: Sparkles, selected: Truck };
 
-function ModeCard(props: { mode: Mode; isSelected: boolean; onPress: () => void }) {
-  const { mode, isSelected, onPress } = props;
+type ModeCardProps = {
+  mode: Mode;
+  selectedMode: Mode;
+  onSelect: (mode: Mode) => void;
+  /** The mode's options, shown while it is selected. */
+  children: ReactNode;
+};
+
+function ModeCard({ mode, selectedMode, onSelect, children }: ModeCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const cardStyles = useCardStyles();
+  const isSelected = mode === selectedMode;
   const title = t(`planSetup.mode.${mode}.title`);
   const detail = t(`planSetup.mode.${mode}.detail`);
   return (
-    <Touchable
-      role="radio"
-      label={`${title}, ${detail}`}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[cardStyles.card, styles.modeCard, isSelected && styles.selectedCard]}
-    >
-      <Icon icon={MODE_ICONS[mode]} color={isSelected ? 'accent' : 'textSecondary'} size={24} />
-      <Column isFlexible>
-        <Text weight="semibold">{title}</Text>
-        <Text variant="detail" color="textSecondary">
-          {detail}
-        </Text>
-      </Column>
-      <SelectionMark isSelected={isSelected} />
-    </Touchable>
+    <View style={[cardStyles.card, isSelected && styles.selectedCard]}>
+      <Touchable
+        role="radio"
+        label={`${title}, ${detail}`}
+        aria-checked={isSelected}
+        onPress={() => onSelect(mode)}
+        style={[styles.header, isSelected && styles.selectedHeader]}
+      >
+        <Icon icon={MODE_ICONS[mode]} color={isSelected ? 'accent' : 'textSecondary'} size={24} />
+        <Column isFlexible>
+          <Text weight="semibold">{title}</Text>
+          <Text variant="detail" color="textSecondary">
+            {detail}
+          </Text>
+        </Column>
+        <SelectionMark isSelected={isSelected} />
+      </Touchable>
+      {isSelected && children}
+    </View>
   );
 }
 
 /** Recommend with its category, or vehicles with counts. Each change is stored with the folder. */
 export function VehicleChoiceSection({ folderId }: { folderId: string }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useStoreDispatch();
   const guardWrite = useWriteGuard();
   const choice = useStoreSelector((state) => selectVehicleChoice(state, folderId));
@@ -66,47 +80,38 @@ export function VehicleChoiceSection({ folderId }: { folderId: string }) {
     void guardWrite(dispatch(saveVehicleChoice(folderId, { ...choice, ...changes })));
   }
 
+  const modeProps = { selectedMode: choice.mode, onSelect: (mode: Mode) => changeChoice({ mode }) };
   return (
     <Section title={t('planSetup.vehicles.title')}>
-      <Column role="radiogroup" aria-label={t('planSetup.vehicles.title')} gap="sm">
-        {(['recommend', 'selected'] as const).map((mode) => (
-          <ModeCard
-            key={mode}
-            mode={mode}
-            isSelected={choice.mode === mode}
-            onPress={() => changeChoice({ mode })}
+      <ModeCard mode="recommend" {...modeProps}>
+        <View style={styles.category}>
+          <SegmentedControl
+            label={t('planSetup.category.label')}
+            options={VEHICLE_CATEGORIES.map((category) => ({
+              value: category,
+              label: t(`planSetup.category.${category}`),
+            }))}
+            value={choice.category}
+            onChange={(category) => changeChoice({ category })}
           />
-        ))}
-      </Column>
-      {choice.mode === 'recommend' ? (
-        <SegmentedControl
-          label={t('planSetup.category.label')}
-          options={VEHICLE_CATEGORIES.map((category) => ({
-            value: category,
-            label: t(`planSetup.category.${category}`),
-          }))}
-          value={choice.category}
-          onChange={(category) => changeChoice({ category })}
-        />
-      ) : (
+        </View>
+      </ModeCard>
+      <ModeCard mode="selected" {...modeProps}>
         <VehicleCountList choice={choice} onChange={changeChoice} />
-      )}
+      </ModeCard>
     </Section>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  modeCard: {
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  selectedCard: {
-    backgroundColor: colors.accentSurface,
-    borderColor: colors.accentFill,
-    // Doubles the border without moving the content.
-    boxShadow: `0 0 0 1px ${colors.accentFill}`,
-  },
+  selectedHeader: { backgroundColor: colors.accentSurface },
+  selectedCard: { borderColor: colors.accentFill, borderWidth: 1.5 },
+  category: { padding: spacing.sm },
 }));

@@ -9,7 +9,7 @@ import { VehicleCountRow } from './VehicleCountRow';
 import { getChosenCount, type Vehicle, type VehicleChoice } from '../../../entities/vehicle';
 import { routes } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme';
-import { Button, ListCard, ListRow, Sheet } from '../../../shared/ui';
+import { Button, Divider, ListRow, Sheet } from '../../../shared/ui';
 import { useFleet } from '../../../store/useFleet';
 
 type Props = { choice: VehicleChoice; onChange: (changes: Partial<VehicleChoice>) => void };
@@ -38,23 +38,22 @@ export function VehicleCountList({ choice, onChange }: Props) {
 
   return (
     <>
-      <ListCard>
-        {[...choice.restoredVehicles, ...ownVehicles, ...chosenMarketVehicles].map(renderRow)}
+      {[...choice.restoredVehicles, ...ownVehicles, ...chosenMarketVehicles].map(renderRow)}
+      <Divider />
+      <ListRow
+        hasChevron
+        icon={Store}
+        title={t('planSetup.vehicles.addMarket')}
+        onPress={() => setIsMarketOpen(true)}
+      />
+      {ownVehicles.length === 0 && (
         <ListRow
           hasChevron
-          icon={Store}
-          title={t('planSetup.vehicles.addMarket')}
-          onPress={() => setIsMarketOpen(true)}
+          icon={Plus}
+          title={t('planSetup.vehicles.addOwn')}
+          onPress={() => router.navigate(routes.vehicleEditor())}
         />
-        {ownVehicles.length === 0 && (
-          <ListRow
-            hasChevron
-            icon={Plus}
-            title={t('planSetup.vehicles.addOwn')}
-            onPress={() => router.navigate(routes.vehicleEditor())}
-          />
-        )}
-      </ListCard>
+      )}
       <Sheet
         layout="rows"
         title={t('planSetup.vehicles.marketTitle')}

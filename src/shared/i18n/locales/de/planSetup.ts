@@ -92,7 +92,7 @@ export const planSetup: Catalog['planSetup'] = {
   },
   progress: {
     title: 'Ladung wird geplant',
-    message: 'Stapel, Reihenfolge und Achslasten werden auf diesem Gerät geprüft.',
+    message: 'Stapel, Reihenfolge und Achslasten werden geprüft.',
   },
   longRun: {
     title: 'Das dauert länger als üblich',

@@ -90,7 +90,7 @@ export const planSetup = {
   },
   progress: {
     title: 'Planning the load',
-    message: 'Checking stacks, stop order and axle loads on this device.',
+    message: 'Checking stacks, stop order and axle loads.',
   },
   longRun: {
     title: 'This is taking longer than usual',

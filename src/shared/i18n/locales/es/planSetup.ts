@@ -91,7 +91,7 @@ export const planSetup: Catalog['planSetup'] = {
   },
   progress: {
     title: 'Planificando la carga',
-    message: 'Comprobando pilas, orden de paradas y ejes en este dispositivo.',
+    message: 'Comprobando pilas, orden de paradas y ejes.',
   },
   longRun: {
     title: 'Está tardando más de lo normal',
