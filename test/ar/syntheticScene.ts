@@ -1,6 +1,7 @@
 // A depth sensor's view of a box on the floor, for tests and for the browser's AR stand-in.
 import { MathUtils, Matrix4, PerspectiveCamera, Vector3 } from 'three';
 
+import type { ArFrame } from '../../modules/ar-measure/src/types';
 import {
   FACE_CORNER_INDEXES,
   getBoxCorners,
@@ -77,4 +78,14 @@ export function samplePointCoordinates(
   return [...facePoints, ...floorPoints, ...outliers]
     .flatMap((point) => point.toArray())
     .map((coordinate) => addNoise(coordinate, random));
+}
+
+/** The frame of a camera that looks at `target`. */
+export function createTrackedFrame(
+  cameraPosition: Vector3,
+  target: Vector3,
+  content: Pick<ArFrame, 'floorY' | 'pointCoordinates'>,
+): ArFrame {
+  const viewProjectionMatrix = createViewProjectionMatrix(cameraPosition, target);
+  return { trackingState: 'tracking', viewProjectionMatrix, ...content };
 }
