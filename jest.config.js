@@ -25,6 +25,8 @@ const sharedOptions = {
 const nodeOptions = {
   ...sharedOptions,
   testEnvironment: 'node',
+  // Global lookups are slow in Jest's sandbox, and geometry code calls Math in its inner loops.
+  sandboxInjectedGlobals: ['Math'],
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',
@@ -64,8 +66,6 @@ module.exports = {
       ...nodeOptions,
       displayName: 'engine',
       testMatch: ['<rootDir>/test/engine/**/*.test.ts'],
-      // Global lookups are slow in Jest's sandbox, and the rule checker calls Math per pair of units.
-      sandboxInjectedGlobals: ['Math'],
     },
     createScreenProject('ios'),
     createScreenProject('android'),

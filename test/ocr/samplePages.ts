@@ -1,5 +1,10 @@
 /** A page to print and photograph. `tableCss` styles the table, and `transform` tilts the page. */
-export type SamplePage = { titles: string[]; rows: string[][]; tableCss: string; transform: string };
+export type SamplePage = {
+  titles: string[];
+  rows: string[][];
+  tableCss: string;
+  transform: string;
+};
 
 const ENGLISH_ROWS = [
   ['Description', 'Length (cm)', 'Width (cm)', 'Height (cm)', 'Weight (kg)', 'Qty', 'Stop'],
@@ -31,7 +36,7 @@ export const SAMPLE_PAGES: Record<string, SamplePage> = {
     tableCss: PLAIN_CSS,
     transform: 'rotate(3deg)',
   },
-  'perspective': {
+  perspective: {
     titles: [],
     rows: ENGLISH_ROWS,
     tableCss: PLAIN_CSS,
@@ -55,7 +60,7 @@ export const SAMPLE_PAGES: Record<string, SamplePage> = {
     tableCss: `table { font: 14px DejaVu Sans } td { padding: 6px 12px; min-width: 72px; white-space: nowrap } ${NUMBERS_RIGHT}`,
     transform: 'rotate(-1deg)',
   },
-  'monospaced': {
+  monospaced: {
     titles: ['DELIVERY NOTE 20417'],
     rows: GERMAN_ROWS,
     tableCss: `table { font: 15px Liberation Mono } td { padding: 2px 14px } ${NUMBERS_RIGHT}`,

@@ -75,7 +75,9 @@ test('measures the box at the crosshair and not its larger neighbor', () => {
 test('one bad cloud does not change the size', () => {
   const box = buildBox();
   const [badFrame] = createFrames(box, { boxes: [buildBox({ height: 0.4 })], pointCount: 2000 });
-  expect(getLargestErrorMm([...createFrames(box), badFrame], box)).toBeLessThanOrEqual(TOLERANCE_MM);
+  expect(getLargestErrorMm([...createFrames(box), badFrame], box)).toBeLessThanOrEqual(
+    TOLERANCE_MM,
+  );
 });
 
 test('follows the crosshair to another box', () => {

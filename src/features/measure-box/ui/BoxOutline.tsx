@@ -10,6 +10,8 @@ import { formatSvgPoints, type ViewPoint } from '../model/projection';
 const LABEL_HEIGHT = 24;
 /** SVG cannot measure text, so the label's width is estimated from its characters. */
 const LABEL_CHARACTER_WIDTH = 7.5;
+/** A label farther left would be cut off by the edge of the view. */
+const MIN_LABEL_X = 32;
 
 /** The edges that may carry each label, as pairs of corner indexes. */
 const LENGTH_EDGES = [
@@ -85,7 +87,7 @@ export function BoxOutline({ corners, size, isMeasured }: Props) {
           stroke={color}
           strokeLinejoin="round"
           {...(isFacingCamera(face)
-            ? { strokeWidth: 3, fill: color, fillOpacity: 0.12 }
+            ? { strokeWidth: 3, fill: color, fillOpacity: 0.08 }
             : { strokeWidth: 1, strokeOpacity: 0.45, fill: 'none' })}
         />
       ))}
@@ -97,7 +99,7 @@ export function BoxOutline({ corners, size, isMeasured }: Props) {
         ))}
       {renderLabel(size.lengthMm, LENGTH_EDGES, ({ y }) => y)}
       {renderLabel(size.widthMm, WIDTH_EDGES, ({ y }) => y)}
-      {renderLabel(size.heightMm, HEIGHT_EDGES, ({ x }) => -x)}
+      {renderLabel(size.heightMm, HEIGHT_EDGES, ({ x }) => (x < MIN_LABEL_X ? -Infinity : -x))}
     </G>
   );
 }

@@ -1,5 +1,5 @@
 import type { Word } from './straightenWords';
-import { getMedian } from '../../../shared/collections/statistics';
+import { getMedian, getQuantile, sortNumbers } from '../../../shared/collections/statistics';
 
 /** A title has one or two runs of text in a line; a cargo row has at least a size and a weight. */
 const MIN_COLUMN_COUNT = 3;
@@ -11,7 +11,10 @@ const CELL_GAP_RATIO = 1.7;
 /** In character widths, from a narrow font to a monospaced one. */
 const SPACE_WIDTH_RANGE = { min: 0.55, max: 1.5 };
 /** The lines of one wrapped cell are closer together than this share of the distance of rows. */
-const MAX_WRAP_RATIO = 0.8;
+const MAX_WRAP_RATIO = 0.85;
+const ROW_DISTANCE_QUANTILE = 0.4;
+/** The middle one of three wrapped lines is about equally near to both others. */
+const EQUAL_DISTANCE_RATIO = 1.15;
 
 export type Span = { left: number; right: number };
 
@@ -79,22 +82,34 @@ export function hasFigures({ phrases }: TextLine): boolean {
   return phrases.slice(1).some(({ words }) => /^\d/.test(words[0].text));
 }
 
-/** Joins each line of a wrapped name or heading to the nearest line of its row. */
-export function groupRows(lines: TextLine[]): TextLine[][] {
+/** Errs toward the shorter distances, because wrapped and unrecognized rows lengthen some. */
+function estimateRowDistance(lines: TextLine[]): number {
   const figureYs = lines.filter(hasFigures).map(({ y }) => y);
-  const rowDistances = figureYs.slice(1).map((y, index) => y - figureYs[index]);
-  const maxWrapDistance = rowDistances.length > 0 ? MAX_WRAP_RATIO * getMedian(rowDistances) : 0;
+  const distances = figureYs.slice(1).map((y, index) => y - figureYs[index]);
+  return distances.length > 0 ? getQuantile(sortNumbers(distances), ROW_DISTANCE_QUANTILE) : 0;
+}
 
-  function findHost(line: TextLine): TextLine | undefined {
-    if (hasFigures(line)) return undefined;
-    const index = lines.indexOf(line);
-    const getDistance = (other?: TextLine) => (other ? Math.abs(other.y - line.y) : Infinity);
-    const [above, below] = [lines[index - 1], lines[index + 1]];
-    const nearest = getDistance(above) <= getDistance(below) ? above : below;
-    if (getDistance(nearest) > maxWrapDistance) return undefined;
+/** Joins each line of a wrapped name or heading to the other lines of its row. */
+export function groupRows(lines: TextLine[]): TextLine[][] {
+  const maxWrapDistance = MAX_WRAP_RATIO * estimateRowDistance(lines);
+
+  function isContinuation(line: TextLine, neighbor: TextLine): boolean {
     // The headings never continue a row of figures.
-    return isTableLine(line) && hasFigures(nearest) ? undefined : nearest;
+    if (hasFigures(line) || (isTableLine(line) && hasFigures(neighbor))) return false;
+    const getDistance = (other?: TextLine) => (other ? Math.abs(other.y - line.y) : Infinity);
+    const index = lines.indexOf(line);
+    const nearestDistance = Math.min(getDistance(lines[index - 1]), getDistance(lines[index + 1]));
+    return (
+      getDistance(neighbor) <= Math.min(maxWrapDistance, EQUAL_DISTANCE_RATIO * nearestDistance)
+    );
   }
 
-  return splitRuns(lines, (above, below) => findHost(above) !== below && findHost(below) !== above);
+  const rows = splitRuns(
+    lines,
+    (above, below) => !isContinuation(above, below) && !isContinuation(below, above),
+  );
+  // Two lines of figures in one cell could be misread as one number.
+  return rows.flatMap((row) =>
+    row.filter(hasFigures).length > 1 ? row.map((line) => [line]) : [row],
+  );
 }

@@ -71,6 +71,17 @@ test('keeps a row whose figures were not recognized apart from its neighbors', (
   expect(rebuildTable(lines)[2]).toEqual(['Lamp', '', '']);
 });
 
+test('never joins two rows of figures', () => {
+  const lines = typeLines(
+    'Desk    1200   4',
+    'Oak',
+    'Chair   600    8',
+    'Pine',
+    'Shelf   900    2',
+  );
+  expect(rebuildTable(lines).map((row) => row[1])).toEqual(['1200', '', '600', '', '900']);
+});
+
 test('finds no table in a photo without text', () => {
   expect(rebuildTable([])).toBeNull();
 });

@@ -22,12 +22,15 @@ function findColumnIndex(span: Span, columns: Span[]): number {
 function readCells(rowLines: TextLine[], columns: Span[]): string[] {
   const cells = columns.map((): string[] => []);
   for (const line of rowLines) {
-    for (const phrase of line.phrases) {
-      // In a table line, a phrase across columns is several cells that nearly touch.
-      const isSplit = isTableLine(line) && listOverlapping(phrase, columns).length > 1;
-      for (const word of phrase.words) {
-        const span = getWordSpan(isSplit ? word : phrase.words[0]);
-        cells[findColumnIndex(span, columns)].push(word.text);
+    const isTitle = !isTableLine(line) && !hasFigures(line);
+    for (const { words } of line.phrases) {
+      let columnIndex = findColumnIndex(getWordSpan(words[0]), columns);
+      for (const word of words) {
+        // Outside titles, a phrase that reaches another column is two cells that nearly touch.
+        const span = getWordSpan(word);
+        const isInColumn = listOverlapping(span, columns).length > 0;
+        if (isInColumn && !isTitle) columnIndex = findColumnIndex(span, columns);
+        cells[columnIndex].push(word.text);
       }
     }
   }

@@ -58,7 +58,9 @@ function convertToTextHeights(words: PixelWord[]): Word[] {
 /** Grows with the number of `values` that coincide. */
 function scoreAlignment(values: number[]): number {
   const min = Math.min(...values);
-  const counts = new Float64Array(Math.ceil((Math.max(...values) - min) * BINS_PER_TEXT_HEIGHT) + 2);
+  const counts = new Float64Array(
+    Math.ceil((Math.max(...values) - min) * BINS_PER_TEXT_HEIGHT) + 2,
+  );
   for (const value of values) {
     // A value is shared between two bins, so that the score does not jump at their border.
     const position = (value - min) * BINS_PER_TEXT_HEIGHT;

@@ -62,7 +62,7 @@ export const capture: Catalog['capture'] = {
   },
   scan: {
     title: 'Dokument scannen',
-    previewSubtitle: 'Scan: mit dem Blatt vergleichen',
+    previewSubtitle: 'Gescannte Seite',
     cameraReason:
       'Stowline braucht die Kamera, um eine gedruckte Packliste zu lesen. Das Foto wird auf diesem Gerät gelesen und dann gelöscht.',
     framingHint: 'Ganze Tabelle in den Rahmen',

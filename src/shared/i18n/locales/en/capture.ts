@@ -58,7 +58,7 @@ export const capture = {
   },
   scan: {
     title: 'Doc scan',
-    previewSubtitle: 'Scanned: compare with the page',
+    previewSubtitle: 'Scanned page',
     cameraReason:
       'Stowline needs the camera to read a printed packing list. The photo is read on this device and then deleted.',
     framingHint: 'Fit the whole table in the frame',

@@ -62,7 +62,7 @@ export const capture: Catalog['capture'] = {
   },
   scan: {
     title: 'Escanear documento',
-    previewSubtitle: 'Escaneado: compara con la hoja',
+    previewSubtitle: 'Página escaneada',
     cameraReason:
       'Stowline necesita la cámara para leer una lista de empaque impresa. La foto se lee en este dispositivo y después se borra.',
     framingHint: 'Encuadra toda la tabla',

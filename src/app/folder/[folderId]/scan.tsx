@@ -1,0 +1,6 @@
+import { ScanDocumentPage } from '../../../pages/scan-document/ScanDocumentPage';
+import { FolderRoute } from '../../../widgets/route-data/FolderRoute';
+
+export default function ScanDocumentRoute() {
+  return <FolderRoute page={ScanDocumentPage} />;
+}
