@@ -15,6 +15,13 @@ const REPORT_SAMPLES: Record<string, Required<Sample>> = {
   container: SAMPLES['Container export'],
   'five-stops': ROUTE,
   partial: { ...ROUTE, vehicles: [buildOwnCopy('van-3-5-t', { available: 2 })] },
+  '30-vehicles': {
+    folder: {
+      ...ROUTE.folder,
+      items: ROUTE.folder.items.map((item) => ({ ...item, qty: item.qty * 4 })),
+    },
+    vehicles: [buildOwnCopy('van-3-5-t', { available: 30 })],
+  },
   '5000-units': SAMPLES['5,000 units'],
 };
 
@@ -27,7 +34,7 @@ test('export screen', async ({ page }) => {
 test('generating and failed', async ({ page, t }) => {
   await openApp(page, { isPro: true });
   await navigateTo(page, routes.exportPlan(await addPlan(page, ROUTE)));
-  // A picture that fails, after one that never arrives.
+  // A capture that never finishes holds the screen in its generating state.
   await page.evaluate(() => {
     HTMLCanvasElement.prototype.toDataURL = () => new Promise(() => undefined) as never;
   });

@@ -47,7 +47,7 @@ function createLineColumns({ vehicle }: Load, context: ReportContext): Column<Li
     },
     {
       title: t('report.position'),
-      widthPercent: 35,
+      widthPercent: 34,
       renderCell: ({ units }) => describePosition(units, vehicle, context),
     },
   ];
@@ -113,7 +113,5 @@ export async function renderUnloadingSection(load: Load, context: ReportContext)
     const table = await renderTable(lines, columns);
     return renderStop(loadStop, { rowCount: lines.length, table }, context);
   });
-  // A route's list is the driver's own sheet. With one stop, it follows the manifest.
-  const className = load.stops.length > 1 ? 'page' : 'continuation unbroken';
-  return markup`<section class="${className}">${renderChecklistHeader(load, 'unloading', context)}${stops}</section>`;
+  return markup`<section class="continuation unbroken">${renderChecklistHeader(load, 'unloading', context)}${stops}</section>`;
 }

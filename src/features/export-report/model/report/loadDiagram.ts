@@ -17,6 +17,7 @@ import {
 } from '../../../../entities/plan/scene/vehicleParts';
 import { sumBy } from '../../../../shared/collections/collections';
 import { getStopColor, getTextColorOn, shadeColor } from '../../../../shared/theme/colors';
+import { KG_PER_UNIT } from '../../../../shared/units/units';
 
 // CSS pixels.
 const WIDTH = 690;
@@ -119,7 +120,7 @@ function renderWeightProfile(
     const height = round((PROFILE_HEIGHT * weightKg) / Math.max(...weightsKg));
     const left = round(start + index * sectionWidth);
     return markup`<rect x="${left + 1}" y="${baseline - height}" width="${round(sectionWidth - 2)}" height="${height}" fill="${shadeColor(colors.vehicleChassis, 0.2)}"/>
-      <text x="${round(left + sectionWidth / 2)}" y="${baseline - height - 3}">${formatter.formatWeightValue(weightKg)}</text>`;
+      <text x="${round(left + sectionWidth / 2)}" y="${baseline - height - 3}">${formatter.formatNumber(weightKg / KG_PER_UNIT[formatter.weightUnit])}</text>`;
   });
   return markup`${bars}<path d="M${start} ${baseline}H${end}" stroke="${colors.text}"/>
     <text x="${start}" y="${baseline + 12}" text-anchor="start">${formatter.formatDistance(0)}</text>

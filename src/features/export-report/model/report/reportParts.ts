@@ -56,10 +56,8 @@ export function renderItemName(
   { t, formatter }: ReportContext,
   color?: string,
 ): Html {
-  const details = [
-    describeUnit(item, formatter),
-    ...(item.noTopLoad ? [t('report.noTopLoad')] : []),
-  ];
+  const handling =
+    item.noTopLoad && markup` <span class="nowrap">· ${t('report.noTopLoad')}</span>`;
   const swatch = color && markup`<span class="swatch" style="background: ${color}"></span>`;
-  return markup`${swatch}<b>${item.name}</b><br><span class="muted">${details.join(' · ')}</span>`;
+  return markup`${swatch}<b>${item.name}</b><br><span class="muted">${describeUnit(item, formatter)}${handling}</span>`;
 }

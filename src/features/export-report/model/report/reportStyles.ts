@@ -13,7 +13,7 @@ export function renderStyles({ width, height }: PageSize): Html {
       @bottom-right { content: counter(page) " / " counter(pages); font: 9px sans-serif; color: ${colors.textSecondary}; }
     }
     * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-    body { margin: 0; color: ${colors.text}; font: 11px/1.4 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; -webkit-text-size-adjust: none; overflow-wrap: break-word; }
+    body { margin: 0 2px; color: ${colors.text}; font: 11px/1.4 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; -webkit-text-size-adjust: none; overflow-wrap: break-word; }
     h1, h2, h3, p { margin: 0; }
     h1 { font-size: 26px; line-height: 1.2; letter-spacing: -0.4px; }
     h2 { font-size: 18px; line-height: 1.25; }
@@ -36,7 +36,7 @@ export function renderStyles({ width, height }: PageSize): Html {
     .figures div { flex: 1 1 auto; padding: 9px 12px; border-radius: 8px; background: ${colors.surfaceSubtle}; }
     .figures b { display: block; font-size: 17px; white-space: nowrap; }
     .cover { width: 78%; margin: 12px auto 0; }
-    .overview { width: 66%; margin: 8px 0; }
+    .overview { width: 60%; margin: 8px 0; }
     .gauges { display: grid; gap: 10px; }
     .gauges svg { flex: none; }
     .gauges b { font-size: 15px; }
@@ -50,6 +50,7 @@ export function renderStyles({ width, height }: PageSize): Html {
     th { border-color: ${colors.textSecondary}; color: ${colors.textSecondary}; font-size: 10px; font-weight: 600; vertical-align: bottom; }
     th:first-child, td:first-child { padding-left: 0; }
     th:last-child, td:last-child { padding-right: 0; }
+    .nowrap { white-space: nowrap; }
     .name { overflow-wrap: anywhere; }
     .number { text-align: right; font-variant-numeric: tabular-nums; }
     td.number { white-space: nowrap; }

@@ -14,6 +14,9 @@ import { getLoads, getPlanWarnings, type Load } from '../../../../entities/plan'
 import { getRequired, groupBy, indexById, sumBy } from '../../../../shared/collections/collections';
 import { COVER_PICTURE_KEY } from '../pictures';
 
+/** With more rows, the picture would push the summary onto a second page. */
+const MAX_ROW_COUNT_WITH_COVER = 10;
+
 function getCostTitle(loads: Load[], { t }: ReportContext): string {
   const isEstimate = loads.some(({ vehicle }) => vehicle.hasEstimatedCost);
   return t(isEstimate ? 'report.estimatedCost' : 'report.cost');
@@ -128,28 +131,62 @@ function renderUnplacedTable(context: ReportContext): Promise<Html> {
   ]);
 }
 
+/** The totals per stop or, for a shipment of a few items to one stop, per item. */
+async function renderCargoTotals(loads: Load[], context: ReportContext) {
+  const { t, formatter } = context;
+  const units = loads.flatMap((load) => load.units);
+  const stopCount = new Set(units.map(({ item }) => item.stop)).size;
+  const itemRows = [...groupBy(units, ({ item }) => item)];
+  if (stopCount > 1 || itemRows.length > MAX_ROW_COUNT_WITH_COVER) {
+    const table = await renderStopTable(loads, context);
+    return { title: t('report.stops'), rowCount: stopCount, table };
+  }
+  const table = await renderTable(itemRows, [
+    {
+      title: t('report.item'),
+      kind: 'name',
+      renderCell: ([item, [unit]]) => renderItemName(item, context, unit.color),
+    },
+    {
+      title: t('report.units'),
+      kind: 'number',
+      renderCell: ([, { length }]) => formatter.formatNumber(length),
+    },
+    {
+      title: t('report.weight'),
+      kind: 'number',
+      renderCell: ([item, { length }]) => formatter.formatWeight(item.weightKg * length),
+    },
+  ]);
+  return { title: t('report.cargo'), rowCount: itemRows.length, table };
+}
+
 export async function renderSummarySection(context: ReportContext): Promise<Html> {
   const { t, formatter, document } = context;
   const { plan } = document;
   const loads = getLoads(document);
+  const totals = await renderCargoTotals(loads, context);
   const warnings = getPlanWarnings(document).map((warning) => {
     const load = warning.loadIndex !== null && loads.length > 1 ? loads[warning.loadIndex] : null;
     return renderWarning(warning, context, load ? getLoadName(load, context) : undefined);
   });
+  const rowCount = loads.length + totals.rowCount + plan.unplacedItems.length + warnings.length;
   return markup`<section>
     ${renderHeader(t('report.title'), formatter.formatDate(plan.createdAt), markup`<h1>${plan.name}</h1>`)}
     ${renderFigures(loads, context)}
     ${
       loads.length > 0 &&
-      markup`${renderPicture(COVER_PICTURE_KEY, 'cover', context)}
+      markup`${rowCount <= MAX_ROW_COUNT_WITH_COVER && renderPicture(COVER_PICTURE_KEY, 'cover', context)}
         <h3>${t('report.vehicles')}</h3>${await renderVehicleTable(loads, context)}
-        <h3>${t('report.stops')}</h3>${await renderStopTable(loads, context)}`
+        <h3>${totals.title}</h3>${totals.table}`
     }
     ${
       plan.unplacedItems.length > 0 &&
       markup`<h3>${t('report.notLoaded')}</h3>${await renderUnplacedTable(context)}`
     }
-    ${warnings.length > 0 && markup`<h3>${t('report.warnings')}</h3>${warnings}`}
-    <p class="note"><br>${t('report.disclaimer')}</p>
+    <div class="unbroken">
+      ${warnings.length > 0 && markup`<h3>${t('report.warnings')}</h3>${warnings}`}
+      <p class="note"><br>${t('report.disclaimer')}</p>
+    </div>
   </section>`;
 }

@@ -144,6 +144,7 @@ export async function renderVehicleSection(
       document.plan.name,
       markup`<h2>${getLoadName(load, context)}</h2><p class="muted">${facts.join(' · ')}</p>`,
     )}
+    ${warnings.map((warning) => renderWarning(warning, context))}
     <div class="row">${renderPicture(getPictureKey(load), 'overview', context)}${renderGauges(load, context)}</div>
     ${renderLoadDiagram(load, context)}
     <div class="unbroken">
@@ -151,6 +152,5 @@ export async function renderVehicleSection(
       ${await renderLegTable(load, context)}
       ${hasAxles && markup`<p class="note">${axleNote.join(' ')}</p>`}
     </div>
-    ${warnings.map((warning) => renderWarning(warning, context))}
   </section>`;
 }
