@@ -107,3 +107,14 @@ test('item editor and library', async ({ page, t }) => {
   await page.getByRole('textbox', { name: t('cargo.editor.maxStack') }).focus();
   await captureScreen(page, 'item-handling');
 });
+
+test('last result', async ({ page, t }) => {
+  await openApp(page);
+  const folderId = await addSample(page, SAMPLES['Five-stop route']);
+  await navigateTo(page, routes.folder(folderId));
+  await pressButton(page, t('cargo.pending.plan'));
+  await pressButton(page, t('planSetup.calculate'));
+  await page.waitForURL(/\/plan\//);
+  await navigateTo(page, routes.folder(folderId));
+  await captureScreen(page, 'pending-last-result');
+});

@@ -69,7 +69,7 @@ export function FleetPage() {
           ListHeaderComponent={
             isOwn ? null : <Banner tone="neutral" message={t('fleet.marketNote')} />
           }
-          ListHeaderComponentStyle={styles.note}
+          ListHeaderComponentStyle={isOwn ? undefined : styles.note}
           renderItem={({ item }) => <VehicleCard vehicle={item} onOpenMenu={menu.openSheet} />}
         />
       )}

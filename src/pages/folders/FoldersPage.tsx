@@ -5,6 +5,7 @@ import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FolderCard } from './FolderCard';
 import { selectFolders, type Folder } from '../../entities/cargo';
@@ -25,20 +26,24 @@ import {
 import { useStoreSelector } from '../../store/hooks';
 import { QuotaCard } from '../../widgets/quota-card/QuotaCard';
 
-const listStyle = { ...screenStyles.listContent, paddingBottom: FLOATING_BUTTON_CLEARANCE };
+/** In a lower window, the empty state's own button would be out of sight. */
+const MIN_EMPTY_STATE_WINDOW_HEIGHT = 760;
 
 export function FoldersPage() {
   const { t } = useTranslation();
   const folders = useStoreSelector(selectFolders);
   const [isCreating, setIsCreating] = useState(false);
   const menu = useSheetTarget<Folder>();
+  const { height, fontScale } = useWindowDimensions();
   const isEmpty = folders.length === 0;
+  const hasFloatingButton = !isEmpty || height < MIN_EMPTY_STATE_WINDOW_HEIGHT * fontScale;
+  const createProps = { label: t('cargo.folders.create'), onPress: () => setIsCreating(true) };
 
   return (
     <>
       <Screen
         navigation="tab"
-        layout={isEmpty ? 'scroll' : 'fixed'}
+        layout="fixed"
         title={t('common.tabs.cargo')}
         headerActions={
           <Button
@@ -51,43 +56,34 @@ export function FoldersPage() {
         }
       >
         {isEmpty ? (
-          <>
+          <ScrollView
+            contentContainerStyle={[styles.emptyContent, hasFloatingButton && styles.listContent]}
+          >
             <QuotaCard />
             <EmptyState
               illustration="shipment"
               title={t('cargo.folders.emptyTitle')}
               message={t('cargo.folders.emptyMessage')}
             >
-              <Button
-                icon={FolderPlus}
-                label={t('cargo.folders.create')}
-                onPress={() => setIsCreating(true)}
-              />
+              {!hasFloatingButton && <Button icon={FolderPlus} {...createProps} />}
             </EmptyState>
-          </>
+          </ScrollView>
         ) : (
-          <>
-            <FlashList
-              data={[...folders].reverse()}
-              keyExtractor={(folder) => folder.id}
-              contentContainerStyle={listStyle}
-              maintainVisibleContentPosition={{ disabled: true }}
-              ListHeaderComponent={
-                <Column gap="page">
-                  <QuotaCard />
-                  <Section title={t('cargo.folders.title')} />
-                </Column>
-              }
-              renderItem={({ item }) => <FolderCard folder={item} onOpenMenu={menu.openSheet} />}
-            />
-            <IconButton
-              variant="floating"
-              icon={Plus}
-              label={t('cargo.folders.create')}
-              onPress={() => setIsCreating(true)}
-            />
-          </>
+          <FlashList
+            data={[...folders].reverse()}
+            keyExtractor={(folder) => folder.id}
+            contentContainerStyle={styles.listContent}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={
+              <Column gap="page">
+                <QuotaCard />
+                <Section title={t('cargo.folders.title')} />
+              </Column>
+            }
+            renderItem={({ item }) => <FolderCard folder={item} onOpenMenu={menu.openSheet} />}
+          />
         )}
+        {hasFloatingButton && <IconButton variant="floating" icon={Plus} {...createProps} />}
       </Screen>
       {menu.target && <FolderMenu folder={menu.target} {...menu.sheetProps} />}
       {isCreating && (
@@ -99,3 +95,8 @@ export function FoldersPage() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  listContent: { ...screenStyles.listContent, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  emptyContent: { ...screenStyles.listContent, flexGrow: 1 },
+});

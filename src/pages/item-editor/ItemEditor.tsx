@@ -51,12 +51,12 @@ export function ItemEditor({ folder, folderItems, item, initialValues }: Props) 
     defaultValues: initialValues,
   });
   const { field: stopField } = useController({ control: form.control, name: 'stop' });
-  const [editedStopNames, setEditedStopNames] = useState<Folder['stopNames']>();
+  const [editedStopNames, setEditedStopNames] = useState(folder?.stopNames);
   const editedFolder = folder && { ...folder, stopNames: editedStopNames ?? folder.stopNames };
   // A scanned size cost an AR input, so it counts as a change from the start.
   const hasScannedSize = !item && initialValues.source === 'ar';
   const allowLeaving = useUnsavedChangesGuard(
-    form.formState.isDirty || editedStopNames !== undefined || hasScannedSize,
+    form.formState.isDirty || editedStopNames !== folder?.stopNames || hasScannedSize,
   );
 
   function leaveEditor() {

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LibraryList } from './LibraryList';
 import {
+  describeUnit,
   selectFolderItems,
   selectFolders,
   type CargoItem,
@@ -26,6 +27,7 @@ import {
   Sheet,
   useSheetTarget,
 } from '../../shared/ui';
+import { useFormatter } from '../../shared/units/FormatterContext';
 import { useStoreSelector } from '../../store/hooks';
 
 const createItem = () => router.navigate(routes.itemEditor({}));
@@ -38,6 +40,7 @@ export function LibraryPage() {
   const items = useStoreSelector((state) => selectFolderItems(state, null));
   const folders = useStoreSelector(selectFolders);
   const folder = folders.find(({ id }) => id === folderId);
+  const formatter = useFormatter();
   const confirmDeletion = useItemDeletion();
   const menu = useSheetTarget<CargoItem>();
   const copy = useSheetTarget<{ template: CargoItem; folder?: Folder }>();
@@ -135,6 +138,11 @@ export function LibraryPage() {
       {copy.target && (
         <Sheet
           title={copy.target.template.name}
+          hint={
+            copy.target.folder
+              ? describeUnit(copy.target.template, formatter)
+              : t('cargo.library.chooseFolder')
+          }
           layout={copy.target.folder ? 'padded' : 'rows'}
           {...copy.sheetProps}
         >

@@ -6,6 +6,7 @@ import ListX from 'lucide-react-native/icons/list-x';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AddCargoMenu } from './AddCargoMenu';
 import { CargoList } from './CargoList';
@@ -48,7 +49,7 @@ export function PendingCargoPage({ folder }: { folder: Folder }) {
           icon={Plus}
           label={t('common.add')}
           onPress={() => setOpenMenu('add')}
-          style={{ minWidth: '38%' }}
+          style={styles.addButton}
         />
         <Button
           flex={1}
@@ -122,3 +123,5 @@ export function PendingCargoPage({ folder }: { folder: Folder }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ addButton: { minWidth: '38%', maxWidth: '55%' } });

@@ -49,7 +49,9 @@ export function createPreviewVehicle(formValues: VehicleFormValues): EngineVehic
     payloadKg,
     deckLowerHMm,
     deckUpperLMm: keepBelow(values.deckUpperLMm, innerLMm) ?? innerLMm / 5,
-    deckUpperHMm: keepInRange(values.deckUpperHMm, upperDeckRangeMm) ?? typical.deckUpperHMm,
+    deckUpperHMm:
+      keepInRange(values.deckUpperHMm, upperDeckRangeMm) ??
+      Math.max(typical.deckUpperHMm ?? 0, upperDeckRangeMm.min),
     doorHMm: keepBelow(values.doorHMm, innerHMm),
     sideHeightLimitMm: keepBelow(values.sideHeightLimitMm, innerHMm),
     frontHeightLimitMm: keepBelow(values.frontHeightLimitMm, innerHMm),

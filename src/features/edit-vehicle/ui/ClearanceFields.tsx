@@ -30,7 +30,6 @@ export function ClearanceFields({ form }: { form: VehicleForm }) {
       quantity: 'length',
       range: VEHICLE_RANGES.dimensionMm,
       label: t(`fleet.clearances.${name}`),
-      placeholder: t('fleet.clearances.noLimit'),
     } as const;
   }
 

@@ -5,7 +5,6 @@ import {
   addCargoItems,
   CARGO_RANGES,
   cargoItemSchema,
-  describeUnit,
   getSuggestedStop,
   selectFolderItems,
   type CargoItem,
@@ -13,15 +12,7 @@ import {
   type StopChoice,
 } from '../../../entities/cargo';
 import { StopField } from '../../../entities/cargo/ui/StopPicker';
-import {
-  Button,
-  NumberField,
-  Text,
-  useSingleFlight,
-  useToast,
-  useWriteGuard,
-} from '../../../shared/ui';
-import { useFormatter } from '../../../shared/units/FormatterContext';
+import { Button, NumberField, useSingleFlight, useToast, useWriteGuard } from '../../../shared/ui';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
 
 type Props = { template: CargoItem; folder: Folder; onAdded: () => void };
@@ -29,7 +20,6 @@ type Props = { template: CargoItem; folder: Folder; onAdded: () => void };
 /** Adds a copy of a library item to `folder`, with its own quantity and stop. */
 export function AddCopyForm({ template, folder, onAdded }: Props) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const dispatch = useStoreDispatch();
   const guardWrite = useWriteGuard();
   const showToast = useToast();
@@ -54,7 +44,6 @@ export function AddCopyForm({ template, folder, onAdded }: Props) {
 
   return (
     <>
-      <Text color="textSecondary">{describeUnit(template, formatter)}</Text>
       <NumberField
         quantity="count"
         label={t('cargo.editor.quantity')}

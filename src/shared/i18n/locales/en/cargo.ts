@@ -118,6 +118,7 @@ export const cargo = {
     search: 'Search the library',
     noMatchTitle: 'No match',
     noMatchMessage: 'No saved item is called “{{query}}”.',
+    chooseFolder: 'Choose a folder.',
     clearSearch: 'Clear search',
     added: '“{{name}}” added to {{folderName}}',
   },

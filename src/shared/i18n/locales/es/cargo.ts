@@ -122,6 +122,7 @@ export const cargo: Catalog['cargo'] = {
     search: 'Buscar en la biblioteca',
     noMatchTitle: 'Sin resultados',
     noMatchMessage: 'Ningún artículo guardado se llama «{{query}}».',
+    chooseFolder: 'Elige una carpeta.',
     clearSearch: 'Borrar búsqueda',
     added: '«{{name}}» añadido a {{folderName}}',
   },
