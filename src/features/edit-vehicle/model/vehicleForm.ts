@@ -8,7 +8,7 @@ type WithEmptyNumbers<Figures> = {
   [Field in keyof Figures]: Figures[Field] extends number ? number | null : Figures[Field];
 };
 
-export type AxleFormValues = WithEmptyNumbers<Axle>;
+type AxleFormValues = WithEmptyNumbers<Axle>;
 
 /** Fields that the current kind hides keep their values, in case the user switches back. */
 export type VehicleFormValues = WithEmptyNumbers<Omit<Vehicle, 'axles'>> & {
