@@ -1,5 +1,5 @@
 import { startsWithNumber } from './cellText';
-import { hasTerm, hasTermAfterPer, PACKAGE_TERMS, type Axis, type Role } from './headerLabel';
+import { hasTerm, hasTermAfterPer, PACKAGE_TERMS, PIECE_TERMS, type Axis, type Role } from './headerLabel';
 import { isCombinedSize, parsePackageNumbers } from './measures';
 import type { Column, TableLayout } from './tableLayout';
 import { findMaxBy } from '../../../shared/collections/collections';
@@ -11,10 +11,10 @@ export const FIELDS = [
   'name',
   ...DIMENSION_FIELDS,
   'weight',
-  'qty',
-  'stop',
-  ...CONSTRAINT_FIELDS,
+  'qty', 'piecesPerUnit', 'stop', ...CONSTRAINT_FIELDS,
 ] as const;
+
+const FIGURE_ROLES: (Role | undefined)[] = ['size', ...BOX_AXES, 'weight', 'qty'];
 
 export type Field = (typeof FIELDS)[number];
 
@@ -29,8 +29,9 @@ type Preferences = (column: Column) => boolean[];
 const hasNumbers = (column: Column) => column.samples.some(startsWithNumber);
 const hasText = (column: Column) => column.samples.some((cell) => /[^\d\s.,-]/.test(cell));
 const hasSizes = (column: Column) => column.samples.some(isCombinedSize);
+const hasDates = (column: Column) => column.samples.some((cell) => /^\d+([./-])\d+\1\d+/.test(cell));
 const namesPallets = (column: Column) => hasTerm(column, 'pallet', 'pallets');
-const namesPieces = (column: Column) => hasTerm(column, 'piece', 'pieces');
+const namesPieces = (column: Column) => hasTerm(column, ...PIECE_TERMS);
 const namesPackages = (column: Column) => hasTerm(column, ...PACKAGE_TERMS);
 
 /** Ties go to the header with fewer unknown words, then to the first column. */
@@ -53,9 +54,9 @@ export function resolveAxes(axes: readonly (Axis | undefined)[]): (Axis | undefi
 
 /** What the header of a weight column says that its figures refer to. */
 export function getLabeledBasis(column: Column): WeightBasis | undefined {
-  if (hasTermAfterPer(column, 'carton', 'pallet', 'piece')) return 'unit';
+  if (hasTermAfterPer(column, 'carton', 'pallet', 'piece', 'unit')) return 'unit';
   if (hasTerm(column, 'total')) return 'row';
-  const isPerUnit = hasTerm(column, 'each', 'piece', 'carton', 'pallet');
+  const isPerUnit = hasTerm(column, 'each', 'unit', 'piece', 'carton', 'pallet');
   return isPerUnit || hasTermAfterPer(column, 'goods', 'pieces', ...PACKAGE_TERMS)
     ? 'unit'
     : undefined;
@@ -70,7 +71,8 @@ function mapDimensions(columns: Column[]): ColumnMapping {
   ];
   const pickAxis = (axis: Axis) => pickColumn(filterByRole(columns, axis), getPreferences);
   const mapping: ColumnMapping = { diameter: pickAxis('diameter') };
-  const depthColumns = filterByRole(columns, 'depth');
+  const hasNamedAxis = BOX_AXES.some(pickAxis);
+  const depthColumns = hasNamedAxis ? filterByRole(columns, 'depth') : [];
   for (const axis of BOX_AXES) mapping[axis] = pickAxis(axis) ?? depthColumns.shift();
   const axisColumns = BOX_AXES.flatMap((axis) => mapping[axis] ?? []);
 
@@ -85,11 +87,13 @@ function mapDimensions(columns: Column[]): ColumnMapping {
     return isOuterSize ? { size } : mapping;
   }
   if (size) return { size, height: mapping.height, diameter: mapping.diameter };
-  return axisColumns.length > 0 ? mapping : { ...mapping, ...mapMergedSizeHeader(columns) };
+  if (axisColumns.length > 0) return mapping;
+  const invalidSize = pickColumn(filterByRole(columns, 'size'), getPreferences);
+  return { ...mapping, ...(mapMergedSizeHeader(columns) ?? { size: invalidSize }) };
 }
 
 /** "Dimensions" as one merged cell above three columns that have no header of their own. */
-function mapMergedSizeHeader(columns: Column[]): ColumnMapping {
+function mapMergedSizeHeader(columns: Column[]): ColumnMapping | undefined {
   for (const first of filterByRole(columns, 'size').filter(hasNumbers)) {
     const following = columns.filter((column) => column.index > first.index && hasNumbers(column));
     const group = [first, ...following.slice(0, 2).filter((column) => column.header === '')];
@@ -97,7 +101,7 @@ function mapMergedSizeHeader(columns: Column[]): ColumnMapping {
     const axes = resolveAxes(group.map((_, index) => first.axes[index]));
     return Object.fromEntries(axes.map((axis, index) => [axis, group[index]]));
   }
-  return {};
+  return undefined;
 }
 
 function hasPackageRanges(column: Column): boolean {
@@ -109,7 +113,7 @@ export function isPackageNumberColumn(column: Column): boolean {
   if (column.role !== 'qty') return column.role === 'packageNumber';
   const isSequence =
     column.samples.length > 1 && column.samples.every((cell, index) => Number(cell) === index + 1);
-  const isSingularNoun = column.terms.length === 1 && hasTerm(column, 'carton', 'pallet');
+  const isSingularNoun = column.terms.length === 1 && hasTerm(column, 'carton', 'pallet', 'unit');
   return isSingularNoun && (isSequence || hasPackageRanges(column));
 }
 
@@ -119,10 +123,13 @@ export function listQuantityColumns(columns: Column[], measuredColumns: Column[]
     (column) => isPackageNumberColumn(column) && column.samples.some(parsePackageNumbers),
   );
   const countColumns = filterByRole(columns, 'qty').filter(
-    (column) => !isPackageNumberColumn(column) && (hasNumbers(column) || hasTerm(column, 'count')),
+    (column) => !isPackageNumberColumn(column) && (hasNumbers(column) || !hasText(column) || hasTerm(column, 'count')),
   );
   const measuresPallets = measuredColumns.some(namesPallets);
+  // Figures per carton need the number of cartons, even where that column is empty.
+  const needsPackages = [...measuredColumns, ...filterByRole(columns, 'weight')].some(namesPackages);
   const best = pickColumn(countColumns, (column) => [
+    needsPackages && namesPackages(column) && namesPallets(column) === measuresPallets,
     hasNumbers(column),
     namesPackages(column),
     namesPallets(column) === measuresPallets,
@@ -132,7 +139,7 @@ export function listQuantityColumns(columns: Column[], measuredColumns: Column[]
   ]);
   if (!best) return numberColumn ? [numberColumn] : [];
   if (numberColumn && !namesPackages(best)) {
-    if (hasPackageRanges(numberColumn)) return [numberColumn];
+    if (hasPackageRanges(numberColumn)) return [numberColumn, best];
     if (best.samples.every((cell) => cell === '1')) return [best];
     return namesPieces(best) ? [numberColumn, best] : [best, numberColumn];
   }
@@ -146,17 +153,33 @@ export function listQuantityColumns(columns: Column[], measuredColumns: Column[]
   return [best, ...rivals];
 }
 
-function pickWeightColumn(columns: Column[], qty: Column | undefined): Column | undefined {
+/** Where only pieces are counted, "pcs/ctn" gives the number of cartons that the size describes. */
+function pickPiecesPerUnitColumn(columns: Column[], mapping: ColumnMapping): Column | undefined {
+  const measuresPieces = listMeasuredColumns(mapping).some(
+    (column) => !namesPackages(column) && hasTerm(column, 'goods', 'inner', ...PIECE_TERMS),
+  );
+  if (!mapping.qty || namesPackages(mapping.qty) || measuresPieces) return undefined;
+  return pickColumn(filterByRole(columns, 'piecesPerUnit').filter(hasNumbers), (column) => [
+    namesPallets(column) === listMeasuredColumns(mapping).some(namesPallets),
+  ]);
+}
+
+function pickWeightColumn(columns: Column[], { qty, piecesPerUnit }: ColumnMapping): Column | undefined {
   // Where cartons are counted beside their pieces, the weight of a piece is not that of a unit.
+  const isPieceCount = (column: Column) =>
+    !namesPackages(column) && hasNumbers(column) && column.samples.join() !== qty?.samples.join();
   const hasInnerPieces =
-    qty !== undefined &&
-    namesPackages(qty) &&
-    filterByRole(columns, 'qty').some((column) => !namesPackages(column) && hasNumbers(column));
+    piecesPerUnit !== undefined ||
+    (qty !== undefined && namesPackages(qty) && filterByRole(columns, 'qty').some(isPieceCount));
+  const candidates = filterByRole(columns, 'weight').filter(
+    (column) => !(hasInnerPieces && hasTerm(column, 'piece', 'pieces')),
+  );
   const isOtherPackage = (column: Column) =>
     qty !== undefined && namesPackages(column) && namesPallets(column) !== namesPallets(qty);
-  return pickColumn(filterByRole(columns, 'weight'), (column) => [
+  return pickColumn(candidates, (column) => [
     hasNumbers(column),
-    !(hasInnerPieces && namesPieces(column)),
+    !(hasInnerPieces && hasTerm(column, 'unit')),
+    !hasTerm(column, 'count'),
     !hasTerm(column, 'net'),
     hasTerm(column, 'gross'),
     !isOtherPackage(column),
@@ -168,13 +191,11 @@ function pickWeightColumn(columns: Column[], qty: Column | undefined): Column | 
 
 function pickNameColumn(columns: Column[], mapping: ColumnMapping): Column | undefined {
   const mappedColumns = Object.values(mapping);
-  const candidates = columns.filter((column) =>
-    column.role === 'name'
-      ? true
-      : !mappedColumns.includes(column) &&
-        hasText(column) &&
-        !hasNumbers(column) &&
-        column.role !== 'unrelated',
+  const isFreeText = (column: Column) =>
+    !mappedColumns.includes(column) && hasText(column) && !hasNumbers(column);
+  const candidates = columns.filter(
+    (column) =>
+      column.role === 'name' || (isFreeText(column) && (!column.role || hasTerm(column, 'description'))),
   );
   return pickColumn(candidates, (column) => [
     column.role === 'name',
@@ -208,17 +229,18 @@ export function detectMapping(layout: TableLayout): ColumnMapping {
     const byPosition = Object.entries(mapByPosition(layout.columns.slice(firstIndex)));
     return Object.fromEntries(byPosition.filter(([, column]) => column?.samples.length));
   }
-  // An empty dimension or weight column stays mapped, so that its rows say what is missing.
+  // An empty column of figures stays mapped, so that its rows say what is missing.
   const columns = layout.columns.filter(
     (column) =>
       column.samples.length > 0 ||
-      column.role === 'weight' ||
-      BOX_AXES.some((axis) => axis === column.role),
+      FIGURE_ROLES.includes(column.role),
   );
   const mapping = mapDimensions(columns);
   [mapping.qty] = listQuantityColumns(columns, listMeasuredColumns(mapping));
-  mapping.weight = pickWeightColumn(columns, mapping.qty);
-  mapping.stop = pickColumn(filterByRole(columns, 'stop'), (column) => [
+  mapping.piecesPerUnit = pickPiecesPerUnitColumn(columns, mapping);
+  mapping.weight = pickWeightColumn(columns, mapping);
+  const stopColumns = filterByRole(columns, 'stop').filter((column) => !hasDates(column));
+  mapping.stop = pickColumn(stopColumns, (column) => [
     hasTerm(column, 'stop'),
     !hasText(column),
   ]);

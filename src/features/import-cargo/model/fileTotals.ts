@@ -69,7 +69,9 @@ export function findTotalsMismatch(
   rules: ReadingRules,
   totals: CargoTotals,
 ): TotalsMismatch | undefined {
-  const counts = listGrandTotals(source.totalRows, (row) => readCount(row, rules));
+  // The total of a column of pieces is not a number of units.
+  const countRows = rules.mapping.piecesPerUnit ? [] : source.totalRows;
+  const counts = listGrandTotals(countRows, (row) => readCount(row, rules));
   const weightsKg = listWeightTotals(source, rules);
   const isWeightListed = weightsKg.some((weightKg) => isSameWeight(totals.weightKg, weightKg));
   const mismatch = {

@@ -15,6 +15,7 @@ import {
 const AXES = ['length', 'width', 'height', 'depth', 'diameter'] as const;
 const CONSTRAINTS = ['maxStack', 'noTopLoad', 'stackable', 'upright'] as const;
 
+export const PIECE_TERMS: Term[] = ['piece', 'pieces', 'unit'];
 export const PACKAGE_TERMS: Term[] = ['carton', 'cartons', 'pallet', 'pallets'];
 
 export type Axis = (typeof AXES)[number];
@@ -27,6 +28,8 @@ export type Role =
   | 'qty'
   /** Numbers the packages ("7" or "1-40") instead of counting them. */
   | 'packageNumber'
+  /** The pieces in one package, as in "pcs/ctn". */
+  | 'piecesPerUnit'
   | 'stop'
   | 'name'
   | 'figure'
@@ -102,8 +105,11 @@ function getCountRole(wording: Wording): Role | undefined {
   const { terms, unknownWordCount } = wording;
   const isRatio =
     hasTermAfterPer(wording, 'carton', 'pallet') ||
-    (hasTerm(wording, 'pieces', 'piece') && hasTermAfterPer(wording, ...PACKAGE_TERMS));
-  if (isRatio) return 'unrelated';
+    (hasTerm(wording, ...PIECE_TERMS) && hasTermAfterPer(wording, ...PACKAGE_TERMS));
+  if (isRatio && !hasTerm(wording, 'gross', 'net')) {
+    return hasTerm(wording, 'count', ...PIECE_TERMS) ? 'piecesPerUnit' : 'unrelated';
+  }
+  if (isRatio) return undefined;
   if (hasTerm(wording, 'count')) return 'qty';
 
   const pluralIndex = terms.findIndex((term) => ['cartons', 'pallets', 'pieces'].includes(term));
@@ -113,21 +119,21 @@ function getCountRole(wording: Wording): Role | undefined {
     return hasTerm(wording, ...PACKAGE_TERMS) ? 'packageNumber' : undefined;
   }
   const isBare = unknownWordCount === 0 && !hasTerm(wording, 'type', 'reference', 'name', 'goods');
-  const hasNoun = hasTerm(wording, ...PACKAGE_TERMS, 'piece', 'pieces', 'amount');
+  const hasNoun = hasTerm(wording, ...PACKAGE_TERMS, ...PIECE_TERMS, 'amount');
   return isBare && hasNoun ? 'qty' : undefined;
 }
 
 function getRole(wording: Wording): Role | undefined {
-  const { axes, weightUnit } = wording;
+  const { axes, lengthUnit, weightUnit } = wording;
   const ignoredRole = (['figure', 'unrelated'] as const).find((term) => hasTerm(wording, term));
   if (ignoredRole) return ignoredRole;
   const constraint = CONSTRAINTS.find((term) => hasTerm(wording, term));
   if (constraint) return constraint;
 
-  if (hasTerm(wording, 'weight')) return 'weight';
-  // "T" is a depth (Tiefe) and "mt" a meter when the header names an axis.
-  if (weightUnit && (axes.length === 0 || weightUnit !== 't')) return 'weight';
-  if (hasTerm(wording, 'gross', 'net') && weightUnit) return 'weight';
+  // "t", "to" and "mt" have other meanings, so they need a word such as "Brutto" or "Masse".
+  const isWeightUnit = weightUnit === 'kg' || weightUnit === 'lb';
+  const isQualified = hasTerm(wording, 'gross', 'net', 'size') && !lengthUnit && axes.length <= 1;
+  if (hasTerm(wording, 'weight') || isWeightUnit || (weightUnit && isQualified)) return 'weight';
   if (axes.length === 1) return axes[0];
   if (axes.length > 1 || hasTerm(wording, 'size')) return 'size';
 

@@ -1,6 +1,6 @@
 // Parsers for the figures in one cell. Each returns undefined unless it understands the whole cell.
 import { normalizeFigures, normalizeWords } from './cellText';
-import { hasTerm, PACKAGE_TERMS, type Axis } from './headerLabel';
+import { hasTerm, PACKAGE_TERMS, PIECE_TERMS, type Axis } from './headerLabel';
 import { createExactReadings, parseNumber, type NumberReadings } from './numbers';
 import {
   AXIS_BY_ABBREVIATION,
@@ -80,7 +80,7 @@ export function parseWeight(cell: string): Measure<SourceWeightUnit> | undefined
 function isCountNoun(word: string): boolean {
   const term = TERM_BY_WORD.get(normalizeWords(word));
   const terms = term ? [term] : [];
-  return word === 'x' || hasTerm({ terms }, ...PACKAGE_TERMS, 'piece', 'pieces', 'each');
+  return word === 'x' || hasTerm({ terms }, ...PACKAGE_TERMS, ...PIECE_TERMS, 'each');
 }
 
 /** "40", "40 ctns", "x40". */

@@ -178,13 +178,23 @@ function readShape(context: Context) {
   return undefined;
 }
 
+function readPiecesPerUnit(context: Context): number | undefined {
+  if (!context.rules.mapping.piecesPerUnit) return 1;
+  const field = 'piecesPerUnit';
+  const count = readNumber(context, field, parseCount(getFieldText(context, field)));
+  return count === undefined ? undefined : checkRange(context, field, 'qty', count);
+}
+
 function readQuantity(context: Context): number | undefined {
   const column = context.rules.mapping.qty;
   const text = getFieldText(context, 'qty');
   if (!column && text === '') return 1;
   const isNumbered = column && isPackageNumberColumn(column);
   const qty = readNumber(context, 'qty', isNumbered ? parsePackageNumbers(text) : parseCount(text));
-  return qty === undefined ? undefined : checkRange(context, 'qty', 'qty', qty);
+  const pieceCount = readPiecesPerUnit(context);
+  if (qty === undefined || pieceCount === undefined) return undefined;
+  // A part-filled carton takes the space of a full one.
+  return checkRange(context, 'qty', 'qty', pieceCount === 1 ? qty : Math.ceil(qty / pieceCount));
 }
 
 function readWeight(context: Context, qty: number | undefined): number | undefined {

@@ -1,7 +1,7 @@
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 
-import { findMaxBy } from '../../../shared/collections/collections';
+import { findMaxBy, sumBy } from '../../../shared/collections/collections';
 import type { ExternalFile } from '../../../shared/services/services';
 
 export const TABLE_LIMITS = { maxSizeMb: 5, maxRowCount: 10_000 };
@@ -21,14 +21,18 @@ export type ReadFailure = 'empty' | 'tooLarge' | 'tooManyRows' | 'binary' | 'noT
 
 export type ReadResult = { table: string[][] } | { failure: ReadFailure };
 
+/** The right delimiter leaves no other one in a cell, and isolates the numbers. */
+function scoreCell(cell: string): number {
+  if (cell.trim() === '' || /[\t;|]/.test(cell)) return 0;
+  return /^[\d., ]+$/.test(cell) ? 2 : 1;
+}
+
 /** Papa Parse's own guess is misled by title rows and decimal commas. */
 function detectDelimiter(sample: string): string | undefined {
-  const countCleanCells = (delimiter: string) =>
-    Papa.parse<string[]>(sample, { delimiter, newline: '\n' })
-      .data.filter((cells) => cells.length > 1)
-      .flat()
-      .filter((cell) => cell.trim() !== '' && !/[\t;|]/.test(cell)).length;
-  return findMaxBy(DELIMITERS, countCleanCells);
+  return findMaxBy(DELIMITERS, (delimiter) => {
+    const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n' });
+    return sumBy(data.filter((cells) => cells.length > 1).flat(), scoreCell);
+  });
 }
 
 function splitRows(text: string, delimiter: string): string[][] {

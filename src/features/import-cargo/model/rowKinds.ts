@@ -76,7 +76,7 @@ export function classifyRows(layout: TableLayout, mapping: ColumnMapping) {
     const figureCells = getFilledCells(cells, figureColumns);
     if (!figureCells.some(startsWithNumber) && isHeaderRow(figureCells)) return 'header';
     const sizeCells = getFilledCells(cells, sizeColumns);
-    const hasSize = sizeCells.length > 1 || /\d.*[x×*]/i.test(sizeCells[0] ?? '');
+    const hasSize = sizeCells.filter(startsWithNumber).length > 1 || /\d.*[x×*]/i.test(sizeCells[0] ?? '');
     if (hasTotalLabel(cells, mapping, hasSize)) return 'total';
     const hasFigures = hasSize || figureCells.some(startsWithNumber);
     if (!hasFigures && figureCells.length < MIN_CARGO_CELL_COUNT) return 'text';
@@ -98,6 +98,7 @@ export function classifyRows(layout: TableLayout, mapping: ColumnMapping) {
       sectionQty += Number(getCell(cells, mapping.qty)) || 0;
       return;
     }
+    if (kind === 'header' && cargoRows.length === 0) headerSignatures.push(getSignature(cells));
     if (kind === 'header') isUnderOtherHeader = !headerSignatures.includes(getSignature(cells));
     if (kind === 'total') sectionQty = 0;
     skippedRows.push({ rowNumber, cells, kind: kind === 'header' ? 'text' : kind });

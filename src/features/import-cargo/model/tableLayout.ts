@@ -41,6 +41,11 @@ function countRoles(cells: string[]): number {
   return new Set(roles.filter((role) => role && role !== 'figure' && role !== 'unrelated')).size;
 }
 
+function namesDimension(cell: string): boolean {
+  const { role, axes } = readHeaderLabel(cell);
+  return role === 'size' || axes.some((axis) => axis === role);
+}
+
 const isTextRow = (cells: string[]) => !cells.some(startsWithNumber);
 
 function findHeaderIndex(rows: string[][]): number | undefined {
@@ -48,7 +53,8 @@ function findHeaderIndex(rows: string[][]): number | undefined {
   let best = { index: -1, roleCount: MIN_HEADER_ROLE_COUNT - 1 };
   for (const [index, cells] of preamble.entries()) {
     if (isDataRow(cells)) {
-      if (best.roleCount > MIN_HEADER_ROLE_COUNT) break;
+      // Shipment details above the table may have figures too, but no dimensions.
+      if (preamble[best.index]?.some(namesDimension)) break;
     } else if (cells.filter(startsWithNumber).length <= 1) {
       const roleCount = countRoles(cells);
       if (roleCount > best.roleCount) best = { index, roleCount };
@@ -90,12 +96,10 @@ export function isUnitCell(cell: string): boolean {
 function continuesHeader(cells: string[] | undefined): cells is string[] {
   if (!cells || !isTextRow(cells) || cells.some((cell) => cell.endsWith(':'))) return false;
   // A title, or the heading of a group of rows, fills the first cell only.
-  return cells
-    .slice(1)
-    .some(
-      (cell) =>
-        isUnitCell(cell) || readHeaderLabel(cell).terms.length > 0 || readHeaderLabel(cell).role,
-    );
+  return cells.slice(1).some((cell) => {
+    const { role, terms } = readHeaderLabel(cell);
+    return isUnitCell(cell) || role !== undefined || terms.length > 0;
+  });
 }
 
 function readHeader(rows: string[][]): { headers: string[]; headerIndexes: number[] } {

@@ -21,6 +21,7 @@ export const WEIGHT_UNIT_BY_WORD = indexWords<SourceWeightUnit>({
   g: 'g gr grs gram grams gramm gramos',
   kg: 'kg kgs kgm kilo kilos kilogram kilograms kilogramm kilogramos',
   t: 't to tn tm mt ton tons tonne tonnes tonnen tonelada toneladas',
+  oz: 'oz ounce ounces onzas',
   lb: 'lb lbs pound pounds libra libras',
 });
 
@@ -47,7 +48,8 @@ const WORDS_BY_TERM = {
   amount: 'amount',
   number: 'no nos nr num nro number numbers nummer numero id',
   shipped: 'shipped delivered loaded geliefert liefer enviada entregada',
-  piece: 'piece pc pce unit stuck stueck stk stck st einheit pieza pza unidad ud und',
+  unit: 'unit einheit unidad ud und',
+  piece: 'piece pc pce stuck stueck stk stck st pieza pza',
   pieces: 'pieces pcs units items stuckzahl stueckzahl einheiten piezas pzas unidades uds unds',
   carton: `carton ctn box case crate package pkg pack parcel karton kiste packstuck packstueck
     kollo collo paket caja bulto paquete`,
@@ -62,7 +64,7 @@ const WORDS_BY_TERM = {
     produkt ware waren ladegut gut inhalt articulo producto mercancia mercaderia contenido`,
   reference: 'sku ref reference part model marks label referenz art referencia modelo',
   type: 'type kind typ tipo',
-  stop: 'stop stops drop dropoff stopp halt haltestelle parada',
+  stop: 'stop stops drop dropoff stopp halt haltestelle entladereihenfolge parada',
   destination: `destination dest consignee recipient delivery unloading ziel zielort entladestelle
     abladestelle entladeort lieferort lieferadresse empfanger empfaenger destino destinatario
     entrega descarga`,
@@ -113,7 +115,8 @@ export const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   [/\bn (per )?wt?\b|\bnwt?\b/g, 'net weight '],
   [/\bu (per )?wt?\b/g, 'unit weight'],
   [/\bc (per )?no\b/g, 'carton no'],
-  [/\bq ty\b/g, 'qty'],
+  [/\bq ty\b|\b(no|number) of\b|^nos$/g, 'qty'],
+  [/^(tons|tonnes|tonnen|toneladas)$/, 'weight t'],
   [/\bc per u\b/g, 'each'],
   [/\bhandling units\b|\bladeeinheiten\b/g, 'packages'],
   [/\b(per|je|pro) pos(ition)?\b/g, 'total'],

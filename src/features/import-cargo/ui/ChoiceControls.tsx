@@ -7,7 +7,7 @@ import { getSelectedUnit } from '../model/choices';
 import type { ImportChoices, Preview } from '../model/preview';
 
 const LENGTH_OPTIONS = (['mm', 'cm', 'm', 'in', 'ft'] as const).map(createOption);
-const WEIGHT_OPTIONS = (['g', 'kg', 't', 'lb'] as const).map(createOption);
+const WEIGHT_OPTIONS = (['g', 'kg', 't', 'oz', 'lb'] as const).map(createOption);
 const SEPARATOR_OPTIONS = [
   { value: '.', label: '1,250.5' },
   { value: ',', label: '1.250,5' },

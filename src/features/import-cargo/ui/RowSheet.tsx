@@ -32,12 +32,12 @@ const FIELD_GROUPS: Field[][] = [
   ['name'],
   ['size'],
   [...BOX_AXES, 'diameter'],
-  ['weight', 'qty'],
+  ['weight', 'qty', 'piecesPerUnit'],
   ['stop'],
   ['stackable', 'noTopLoad', 'maxStack', 'upright'],
 ];
 
-const NUMBER_FIELDS: Field[] = [...BOX_AXES, 'diameter', 'weight', 'qty', 'maxStack'];
+const NUMBER_FIELDS: Field[] = [...BOX_AXES, 'diameter', 'weight', 'qty', 'piecesPerUnit', 'maxStack'];
 /** The upright switch replaces this column, unless its cell is invalid. */
 const SWITCH_FIELD: Field = 'upright';
 

@@ -68,6 +68,7 @@ export const importCargo: Catalog['importCargo'] = {
     diameter: 'Durchmesser',
     weight: 'Gewicht',
     qty: 'Anzahl',
+    piecesPerUnit: 'Stück je Packstück',
     stop: 'Stopp',
     stackable: 'Stapelbar',
     noTopLoad: 'Nicht belasten',

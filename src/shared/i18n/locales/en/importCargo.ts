@@ -62,6 +62,7 @@ export const importCargo = {
     diameter: 'Diameter',
     weight: 'Weight',
     qty: 'Quantity',
+    piecesPerUnit: 'Pieces per unit',
     stop: 'Stop',
     stackable: 'Stackable',
     noTopLoad: 'No top load',

@@ -66,6 +66,7 @@ export const importCargo: Catalog['importCargo'] = {
     diameter: 'Diámetro',
     weight: 'Peso',
     qty: 'Cantidad',
+    piecesPerUnit: 'Piezas por bulto',
     stop: 'Parada',
     stackable: 'Apilable',
     noTopLoad: 'Nada encima',
