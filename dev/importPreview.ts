@@ -22,6 +22,9 @@ async function previewFile(filePath: string) {
     return { items: [], errors: [{ row: 1, message }] };
   }
   const { rows, questions } = previewTable(result.table);
+  if (rows.length === 0) {
+    return { items: [], errors: [{ row: 1, message: t('importCargo.noRows.message') }] };
+  }
   if (questions.length > 0) console.error(`The app would ask about: ${questions.join(', ')}`);
   return {
     items: rows.flatMap(({ draft }, index) =>

@@ -19,11 +19,16 @@ Grout boxes,40x30x30,12,36,Lakeside`;
 const FILES = {
   mismatch: `${PACKING_LIST}\nTotal,,6460,192,`,
   units: 'Name,L,W,H,Weight,Qty\nKitchen cartons,60,40,40,14,40\nTile crates,80,60,60,62,24',
-  ambiguous: 'Name;Size (cm);Weight (kg);Qty\nKitchen cartons;60x40x40;14;40\nTile crates;120x80x65;1.250;3',
-  quantity: 'Name,Cartons,Pallets,Pallet size (cm),kg/pallet\nPumps,80,2,120x80x100,300\nValves,96,4,120x80x90,410',
-  basis: 'Name,Size (cm),G.W. (kg),Ctns\nKitchen cartons,60x40x40,580,40\nChairs,60x60x50,190,10\nTotal,,770,50',
-  'unknown-columns': 'Nazwa;Ilość;Waga;Dł.;Szer.;Wys.\nKartony;40;14,5;60;40;30\nSkrzynie;3;320;80;60;65',
-  'no-valid-rows': 'Name,L (m),W (m),H (m),kg,Qty\nKitchen cartons,600,400,400,14,40\nTile crates,800,600,,62,24',
+  ambiguous:
+    'Name;Size (cm);Weight (kg);Qty\nKitchen cartons;60x40x40;14;40\nTile crates;120x80x65;1.250;3',
+  quantity:
+    'Name,Cartons,Pallets,Pallet size (cm),kg/pallet\nPumps,80,2,120x80x100,300\nValves,96,4,120x80x90,410',
+  basis:
+    'Name,Size (cm),G.W. (kg),Ctns\nKitchen cartons,60x40x40,580,40\nChairs,60x60x50,190,10\nTotal,,770,50',
+  'unknown-columns':
+    'Nazwa;Ilość;Waga;Dł.;Szer.;Wys.\nKartony;40;14,5;60;40;30\nSkrzynie;3;320;80;60;65',
+  'no-valid-rows':
+    'Name,L (m),W (m),H (m),kg,Qty\nKitchen cartons,600,400,400,14,40\nTile crates,800,600,,62,24',
   binary: 'PK\x03\x04',
   oversize: 'x'.repeat(6_000_000),
 };

@@ -7,7 +7,11 @@ export async function chooseFile(
   file: { name: string; content: string },
 ): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
-  await chooser.setFiles({ name: file.name, mimeType: 'text/csv', buffer: Buffer.from(file.content) });
+  await chooser.setFiles({
+    name: file.name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(file.content),
+  });
 }
 
 export async function copyToClipboard(page: Page, text: string): Promise<void> {

@@ -26,19 +26,32 @@ test.each([
   expect(previewRow({ 'kg each': text }).draft.weightKg).toBe(weightKg);
 });
 
-test.each(['abc', 'about 14', '10-12', '1,2,3', '12 5', '14.5²', '5 lb 3 oz', '14 cm', '#REF!', '03.04.2026', 'NaN', '0x10', '50%'])(
-  'rejects the weight %s',
-  (text) => {
-    expect(previewRow({ 'kg each': text }).problems).toEqual([{ code: 'notNumber', field: 'weight', text }]);
-  },
-);
+test.each([
+  'abc',
+  'about 14',
+  '10-12',
+  '1,2,3',
+  '12 5',
+  '14.5²',
+  '5 lb 3 oz',
+  '14 cm',
+  '#REF!',
+  '03.04.2026',
+  'NaN',
+  '0x10',
+  '50%',
+])('rejects the weight %s', (text) => {
+  expect(previewRow({ 'kg each': text }).problems).toEqual([
+    { code: 'notNumber', field: 'weight', text },
+  ]);
+});
 
 test.each([
   ['1,2 x 0,8 x 1,05 m', [1200, 800, 1050]],
   ['1.2m x 80cm x 500mm', [1200, 800, 500]],
   ['48" x 40" x 50"', [1219, 1016, 1270]],
   ['48 × 40 × 50 (in)', [1219, 1016, 1270]],
-  ['4\' 6" x 3\' x 2 ft 1 in', [1372, 914, 635]],
+  ["4' 6\" x 3' x 2 ft 1 in", [1372, 914, 635]],
   ['30 1/2 x 20¼ x 10-1/2 in', [775, 514, 267]],
   ['H100 x W80 x L120', [1200, 800, 1000]],
   ['100H x 80W x 120L cm', [1200, 800, 1000]],
@@ -48,12 +61,18 @@ test.each([
   expect([lengthMm, widthMm, heightMm]).toEqual(sidesMm);
 });
 
-test.each(['60x40', '2x60x40x30', '60x40x30-50', '60x40x30 / 50x40x20', 'EUR pallet', '60x40x30 yd'])(
-  'rejects the size %s',
-  (text) => {
-    expect(previewRow({ 'size cm': text }).problems).toEqual([{ code: 'notSize', field: 'size', text }]);
-  },
-);
+test.each([
+  '60x40',
+  '2x60x40x30',
+  '60x40x30-50',
+  '60x40x30 / 50x40x20',
+  'EUR pallet',
+  '60x40x30 yd',
+])('rejects the size %s', (text) => {
+  expect(previewRow({ 'size cm': text }).problems).toEqual([
+    { code: 'notSize', field: 'size', text },
+  ]);
+});
 
 test.each([
   ['40 ctns', 40],
@@ -65,9 +84,12 @@ test.each([
   expect(previewRow({ qty: text }).draft.qty).toBe(qty);
 });
 
-test.each(['', '0', '-3', '2.5', '2 x 20', '3 dozen', '40 kg', '3,000'])('rejects the quantity "%s"', (text) => {
-  expect(previewRow({ qty: text }).problems).toMatchObject([{ field: 'qty' }]);
-});
+test.each(['', '0', '-3', '2.5', '2 x 20', '3 dozen', '40 kg', '3,000'])(
+  'rejects the quantity "%s"',
+  (text) => {
+    expect(previewRow({ qty: text }).problems).toMatchObject([{ field: 'qty' }]);
+  },
+);
 
 test.each([
   [['Name,Size cm,kg', 'Drum,Ø58x88,180']],
@@ -82,7 +104,9 @@ test.each([
 });
 
 test('a row without a diameter is a box', () => {
-  expect(summarizeRows(['Name,L cm,W cm,H cm,Dia cm,kg', 'Box,60,40,30,,5'])).toEqual(['Box 600x400x300 5kg x1']);
+  expect(summarizeRows(['Name,L cm,W cm,H cm,Dia cm,kg', 'Box,60,40,30,,5'])).toEqual([
+    'Box 600x400x300 5kg x1',
+  ]);
 });
 
 test.each([
@@ -118,7 +142,9 @@ describe('a number that can be thousands or decimals', () => {
     ['.', 1.25],
     [',', 1250],
   ])('follows the answer "%s"', (decimalSeparator, weightKg) => {
-    const { drafts } = previewText([header, 'Box;60x40x30;1.250'], { choices: { decimalSeparator } });
+    const { drafts } = previewText([header, 'Box;60x40x30;1.250'], {
+      choices: { decimalSeparator },
+    });
     expect(drafts[0].weightKg).toBe(weightKg);
   });
 
@@ -129,6 +155,16 @@ describe('a number that can be thousands or decimals', () => {
   ])('follows %s', (_description, lines, weightKg) => {
     expect(previewText(lines).drafts[0].weightKg).toBe(weightKg);
   });
+
+  test.each([
+    ['lighter than air', 'Pallet;120,5x100x120;1,100'],
+    ['denser than metal', 'Crate;1.200x80x65;1250.5'],
+  ])(
+    'is asked about when the separator of the other cells makes its row %s',
+    (_description, line) => {
+      expect(previewText([header, line]).questions).toEqual(['decimalSeparator']);
+    },
+  );
 
   test('is asked about when the table uses both separators', () => {
     const lines = [header, 'A;60x40x30;1.250', 'B;60x40x30;2,5', 'C;60x40x30;2.5'];

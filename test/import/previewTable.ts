@@ -4,7 +4,7 @@ import {
   interpretTable,
   type ImportChoices,
 } from '../../src/features/import-cargo/model/preview';
-import type { Correction } from '../../src/features/import-cargo/model/readRow';
+import type { Correction } from '../../src/features/import-cargo/model/rowContext';
 import { detectLayout } from '../../src/features/import-cargo/model/tableLayout';
 
 export const SETTINGS = { lengthUnit: 'mm', weightUnit: 'kg', defaultBulgeMm: 5 } as const;

@@ -32,7 +32,10 @@ describe('rows that are not cargo', () => {
 
 describe('rows whose cells may be in other columns', () => {
   test('rejects a row that an unquoted comma splits', () => {
-    expect(summarizeRows([HEADER, BOX_LINE, 'Crate,120,80,65,1,250,3'])).toEqual([BOX, 'row:extraCells']);
+    expect(summarizeRows([HEADER, BOX_LINE, 'Crate,120,80,65,1,250,3'])).toEqual([
+      BOX,
+      'row:extraCells',
+    ]);
   });
 
   test('rejects a split row whose extra cell is empty', () => {
@@ -53,12 +56,24 @@ describe('rows whose cells may be in other columns', () => {
 describe('the total row', () => {
   test('confirms weights per unit', () => {
     const preview = previewText([HEADER, BOX_LINE, 'Total,,,,580,40']);
-    expect(preview).toMatchObject({ mismatch: undefined, questions: [], drafts: [{ weightKg: 14.5 }] });
+    expect(preview).toMatchObject({
+      mismatch: undefined,
+      questions: [],
+      drafts: [{ weightKg: 14.5 }],
+    });
   });
 
   test('suggests weights per row when it is their plain sum', () => {
-    const preview = previewText([HEADER, 'Box,60,40,30,580,40', 'Bag,60,40,30,20,2', 'Total,,,,600,42']);
-    expect(preview).toMatchObject({ questions: ['weightBasis'], drafts: [{ weightKg: 14.5 }, { weightKg: 10 }] });
+    const preview = previewText([
+      HEADER,
+      'Box,60,40,30,580,40',
+      'Bag,60,40,30,20,2',
+      'Total,,,,600,42',
+    ]);
+    expect(preview).toMatchObject({
+      questions: ['weightBasis'],
+      drafts: [{ weightKg: 14.5 }, { weightKg: 10 }],
+    });
   });
 
   test('is reported when it differs from the valid rows', () => {
@@ -77,7 +92,10 @@ test('asks about a weight that is too high for one unit', () => {
 });
 
 describe('stops', () => {
-  const createLines = (...stops) => [`${HEADER},Stop`, ...stops.map((stop) => `${BOX_LINE},${stop}`)];
+  const createLines = (...stops) => [
+    `${HEADER},Stop`,
+    ...stops.map((stop) => `${BOX_LINE},${stop}`),
+  ];
   const listStops = (preview) => preview.rows.map((row) => row.draft?.stop);
 
   test("matches the folder's names and appends new ones", () => {
@@ -97,7 +115,9 @@ describe('stops', () => {
 
   test('rejects the 21st name', () => {
     const names = Array.from({ length: 21 }, (_, index) => `Depot ${index}`);
-    expect(previewText(createLines(...names)).rows[20].problems).toEqual([{ code: 'tooManyStops' }]);
+    expect(previewText(createLines(...names)).rows[20].problems).toEqual([
+      { code: 'tooManyStops' },
+    ]);
   });
 
   test('a row without a stop is invalid until the user chooses one', () => {

@@ -5,7 +5,13 @@ export type LengthUnit = (typeof LENGTH_UNITS)[number];
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
 export const MM_PER_UNIT = { mm: 1, cm: 10, m: 1000, in: 25.4, ft: 304.8 } as const;
-export const KG_PER_UNIT = { g: 0.001, kg: 1, t: 1000, oz: 0.028349523125, lb: 0.45359237 } as const;
+export const KG_PER_UNIT = {
+  g: 0.001,
+  kg: 1,
+  t: 1000,
+  oz: 0.028349523125,
+  lb: 0.45359237,
+} as const;
 
 /** Lengths are stored in whole millimeters. */
 export function convertToMm(length: number, unit: keyof typeof MM_PER_UNIT): number {

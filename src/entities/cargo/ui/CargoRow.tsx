@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { StopBadge } from './StopBadge';
 import type { Translate } from '../../../shared/i18n/translator';
 import { spacing } from '../../../shared/theme';
 import { Column, Row, Tag, Text } from '../../../shared/ui';
@@ -34,14 +35,14 @@ export function describeCargoRow(item: CargoDraft, formatter: Formatter, t: Tran
 type Props = {
   item: CargoDraft;
   leading?: ReactNode;
-  /** Follows the size and weight, such as a stop's name. */
-  detail?: string;
+  /** Shown before the flags, where the list is not grouped by stop. */
+  stopName?: string;
   /** Shown instead of the quantity. */
   trailing?: ReactNode;
 };
 
 /** An item's name, size, weight, flags and quantity. Wrap it in a Touchable to make it a control. */
-export function CargoRow({ item, leading, detail, trailing }: Props) {
+export function CargoRow({ item, leading, stopName, trailing }: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const tags = listFlagTags(item, t);
@@ -53,10 +54,18 @@ export function CargoRow({ item, leading, detail, trailing }: Props) {
           {item.name}
         </Text>
         <Text variant="detail" color="textSecondary">
-          {[describeUnit(item, formatter), detail].filter(Boolean).join(' · ')}
+          {describeUnit(item, formatter)}
         </Text>
-        {tags.length > 0 && (
+        {(tags.length > 0 || stopName !== undefined) && (
           <Row gap="xs" isWrapping style={styles.tags}>
+            {stopName !== undefined && (
+              <Row gap="xs" style={styles.stop}>
+                <StopBadge stop={item.stop} size="small" />
+                <Text variant="caption" weight="medium" numberOfLines={1}>
+                  {stopName}
+                </Text>
+              </Row>
+            )}
             {tags.map((tag) => (
               <Tag key={tag.label} {...tag} />
             ))}
@@ -75,5 +84,6 @@ export function CargoRow({ item, leading, detail, trailing }: Props) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   tags: { marginTop: spacing.xs },
+  stop: { flexShrink: 1, marginRight: spacing.xs },
   quantity: { flexShrink: 0 },
 });

@@ -1,6 +1,6 @@
 import { DIMENSION_FIELDS, FIELDS, type ColumnMapping, type Field } from './columnMapping';
 import type { ImportChoices, Preview, Question } from './preview';
-import type { UnitRule } from './readRow';
+import type { UnitRule } from './rowContext';
 import type { Column } from './tableLayout';
 
 /** The unit that the screen shows as selected. */

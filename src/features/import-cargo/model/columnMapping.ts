@@ -1,5 +1,12 @@
 import { startsWithNumber } from './cellText';
-import { hasTerm, hasTermAfterPer, PACKAGE_TERMS, PIECE_TERMS, type Axis, type Role } from './headerLabel';
+import {
+  hasTerm,
+  hasTermAfterPer,
+  PACKAGE_TERMS,
+  PIECE_TERMS,
+  type Axis,
+  type Role,
+} from './headerLabel';
 import { isCombinedSize, parsePackageNumbers } from './measures';
 import type { Column, TableLayout } from './tableLayout';
 import { findMaxBy } from '../../../shared/collections/collections';
@@ -11,7 +18,10 @@ export const FIELDS = [
   'name',
   ...DIMENSION_FIELDS,
   'weight',
-  'qty', 'piecesPerUnit', 'stop', ...CONSTRAINT_FIELDS,
+  'qty',
+  'piecesPerUnit',
+  'stop',
+  ...CONSTRAINT_FIELDS,
 ] as const;
 
 const FIGURE_ROLES: (Role | undefined)[] = ['size', ...BOX_AXES, 'weight', 'qty'];
@@ -29,7 +39,8 @@ type Preferences = (column: Column) => boolean[];
 const hasNumbers = (column: Column) => column.samples.some(startsWithNumber);
 const hasText = (column: Column) => column.samples.some((cell) => /[^\d\s.,-]/.test(cell));
 const hasSizes = (column: Column) => column.samples.some(isCombinedSize);
-const hasDates = (column: Column) => column.samples.some((cell) => /^\d+([./-])\d+\1\d+/.test(cell));
+const hasDates = (column: Column) =>
+  column.samples.some((cell) => /^\d+([./-])\d+\1\d+/.test(cell));
 const namesPallets = (column: Column) => hasTerm(column, 'pallet', 'pallets');
 const namesPieces = (column: Column) => hasTerm(column, ...PIECE_TERMS);
 const namesPackages = (column: Column) => hasTerm(column, ...PACKAGE_TERMS);
@@ -67,6 +78,7 @@ function mapDimensions(columns: Column[]): ColumnMapping {
     hasNumbers(column),
     !hasTerm(column, 'inner', 'net', 'goods', 'total'),
     namesPackages(column) || hasTerm(column, 'outer', 'gross'),
+    column.inchIndex !== undefined,
     column.lengthUnit !== 'in' && column.lengthUnit !== 'ft',
   ];
   const pickAxis = (axis: Axis) => pickColumn(filterByRole(columns, axis), getPreferences);
@@ -86,7 +98,10 @@ function mapDimensions(columns: Column[]): ColumnMapping {
     const isOuterSize = size && namesPackages(size) && !axisColumns.some(namesPackages);
     return isOuterSize ? { size } : mapping;
   }
-  if (size) return { size, height: mapping.height, diameter: mapping.diameter };
+  if (size) {
+    const height = mapping.height && hasNumbers(mapping.height) ? mapping.height : undefined;
+    return { size, height, diameter: mapping.diameter };
+  }
   if (axisColumns.length > 0) return mapping;
   const invalidSize = pickColumn(filterByRole(columns, 'size'), getPreferences);
   return { ...mapping, ...(mapMergedSizeHeader(columns) ?? { size: invalidSize }) };
@@ -123,11 +138,15 @@ export function listQuantityColumns(columns: Column[], measuredColumns: Column[]
     (column) => isPackageNumberColumn(column) && column.samples.some(parsePackageNumbers),
   );
   const countColumns = filterByRole(columns, 'qty').filter(
-    (column) => !isPackageNumberColumn(column) && (hasNumbers(column) || !hasText(column) || hasTerm(column, 'count')),
+    (column) =>
+      !isPackageNumberColumn(column) &&
+      (hasNumbers(column) || !hasText(column) || hasTerm(column, 'count')),
   );
   const measuresPallets = measuredColumns.some(namesPallets);
   // Figures per carton need the number of cartons, even where that column is empty.
-  const needsPackages = [...measuredColumns, ...filterByRole(columns, 'weight')].some(namesPackages);
+  const needsPackages = [...measuredColumns, ...filterByRole(columns, 'weight')].some(
+    namesPackages,
+  );
   const best = pickColumn(countColumns, (column) => [
     needsPackages && namesPackages(column) && namesPallets(column) === measuresPallets,
     hasNumbers(column),
@@ -143,6 +162,9 @@ export function listQuantityColumns(columns: Column[], measuredColumns: Column[]
     if (best.samples.every((cell) => cell === '1')) return [best];
     return namesPieces(best) ? [numberColumn, best] : [best, numberColumn];
   }
+  // Each row may be one numbered pallet, whose cartons are only its contents.
+  const isOnPallets = numberColumn && namesPallets(numberColumn) && !namesPallets(best);
+  if (isOnPallets && (measuresPallets || !needsPackages)) return [numberColumn, best];
   const rivals = countColumns.filter(
     (column) =>
       namesPackages(column) === namesPackages(best) &&
@@ -164,7 +186,10 @@ function pickPiecesPerUnitColumn(columns: Column[], mapping: ColumnMapping): Col
   ]);
 }
 
-function pickWeightColumn(columns: Column[], { qty, piecesPerUnit }: ColumnMapping): Column | undefined {
+function pickWeightColumn(
+  columns: Column[],
+  { qty, piecesPerUnit }: ColumnMapping,
+): Column | undefined {
   // Where cartons are counted beside their pieces, the weight of a piece is not that of a unit.
   const isPieceCount = (column: Column) =>
     !namesPackages(column) && hasNumbers(column) && column.samples.join() !== qty?.samples.join();
@@ -195,10 +220,11 @@ function pickNameColumn(columns: Column[], mapping: ColumnMapping): Column | und
     !mappedColumns.includes(column) && hasText(column) && !hasNumbers(column);
   const candidates = columns.filter(
     (column) =>
-      column.role === 'name' || (isFreeText(column) && (!column.role || hasTerm(column, 'description'))),
+      column.role === 'name' ||
+      (isFreeText(column) && (column.role !== 'unrelated' || hasTerm(column, 'description'))),
   );
   return pickColumn(candidates, (column) => [
-    column.role === 'name',
+    column.role === 'name' && hasText(column),
     hasText(column),
     !hasTerm(column, 'number', 'type'),
     hasTerm(column, 'name'),
@@ -231,19 +257,14 @@ export function detectMapping(layout: TableLayout): ColumnMapping {
   }
   // An empty column of figures stays mapped, so that its rows say what is missing.
   const columns = layout.columns.filter(
-    (column) =>
-      column.samples.length > 0 ||
-      FIGURE_ROLES.includes(column.role),
+    (column) => column.samples.length > 0 || FIGURE_ROLES.includes(column.role),
   );
   const mapping = mapDimensions(columns);
   [mapping.qty] = listQuantityColumns(columns, listMeasuredColumns(mapping));
   mapping.piecesPerUnit = pickPiecesPerUnitColumn(columns, mapping);
   mapping.weight = pickWeightColumn(columns, mapping);
   const stopColumns = filterByRole(columns, 'stop').filter((column) => !hasDates(column));
-  mapping.stop = pickColumn(stopColumns, (column) => [
-    hasTerm(column, 'stop'),
-    !hasText(column),
-  ]);
+  mapping.stop = pickColumn(stopColumns, (column) => [hasTerm(column, 'stop'), !hasText(column)]);
   for (const field of CONSTRAINT_FIELDS) mapping[field] = pickColumn(filterByRole(columns, field));
   mapping.name = pickNameColumn(columns, mapping);
   return mapping;

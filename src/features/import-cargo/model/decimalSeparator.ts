@@ -1,6 +1,8 @@
 import { listMeasuredColumns, type ColumnMapping } from './columnMapping';
 import { parseCount, parseLooseNumber, parseSides, parseWeight, type Measure } from './measures';
 import { getRequiredSeparator, type DecimalSeparator, type NumberReadings } from './numbers';
+import { computeDensity, readRow } from './readRow';
+import type { ReadingRules } from './rowContext';
 import { getCell, type SourceRow } from './rowKinds';
 import type { Column } from './tableLayout';
 
@@ -13,7 +15,10 @@ const READING_BY_UNIT: Partial<Record<string, 'larger' | 'smaller'>> = {
   t: 'smaller',
 };
 
-export type AmbiguousNumber = { text: string; rowNumber: number; readings: NumberReadings };
+const POSSIBLE_DENSITY_KG_PER_M3 = { min: 1.2, max: 23_000 };
+const THREE_DIGIT_GROUP_PATTERN = /[.,．，][\d０-９]{3}(?![\d０-９])/;
+
+type AmbiguousNumber = { text: string; row: SourceRow; readings: NumberReadings };
 
 function getImpliedSeparator(
   readings: NumberReadings,
@@ -26,7 +31,7 @@ function getImpliedSeparator(
 }
 
 function parseFigures(cell: string, column: Column, mapping: ColumnMapping): Measure<string>[] {
-  if (column === mapping.qty) {
+  if (column === mapping.qty || column === mapping.piecesPerUnit) {
     const count = parseCount(cell);
     return count ? [{ ...count, unit: 'count' }] : [];
   }
@@ -36,6 +41,18 @@ function parseFigures(cell: string, column: Column, mapping: ColumnMapping): Mea
   }
   const sides = parseSides(cell) ?? [];
   return sides.map((side) => ({ ...side, unit: side.unit ?? column.lengthUnit }));
+}
+
+/** False when `rules` make the row lighter than air or denser than metal, as in a mixed table. */
+export function isPossibleReading(row: SourceRow, rules: ReadingRules): boolean {
+  const { values } = readRow(row, { ...rules, defaultStop: 1 });
+  if (!values) return true;
+  const density = computeDensity(values);
+  // The weight may still turn out to be that of the whole row.
+  return (
+    density >= POSSIBLE_DENSITY_KG_PER_M3.min &&
+    density / values.qty <= POSSIBLE_DENSITY_KG_PER_M3.max
+  );
 }
 
 /**
@@ -49,15 +66,25 @@ export function detectDecimalSeparator(
 ): { separator: DecimalSeparator | undefined; example: AmbiguousNumber | undefined } {
   const separators = new Set<DecimalSeparator | undefined>();
   let example: AmbiguousNumber | undefined;
-  const importedColumns = [...listMeasuredColumns(mapping), mapping.weight, mapping.qty];
-  for (const { rowNumber, cells } of rows) {
+  const importedColumns = [
+    ...listMeasuredColumns(mapping),
+    mapping.weight,
+    mapping.qty,
+    mapping.piecesPerUnit,
+  ];
+  const mayBeAmbiguous = rows.some(({ cells }) =>
+    importedColumns.some((column) => THREE_DIGIT_GROUP_PATTERN.test(getCell(cells, column))),
+  );
+  if (!mayBeAmbiguous) return { separator: undefined, example };
+
+  for (const row of rows) {
     for (const column of importedColumns) {
-      const text = getCell(cells, column);
-      if (!column || !/[.,]/.test(text)) continue;
+      const text = getCell(row.cells, column);
+      if (!column || /^\d*$/.test(text)) continue;
       for (const { readings, unit } of parseFigures(text, column, mapping)) {
         if (readings['.'] === readings[',']) continue;
         const requiredSeparator = getRequiredSeparator(readings);
-        if (!requiredSeparator) example ??= { text, rowNumber, readings };
+        if (!requiredSeparator) example ??= { text, row, readings };
         separators.add(requiredSeparator ?? getImpliedSeparator(readings, unit));
       }
     }

@@ -1,5 +1,5 @@
 import type { Field } from './columnMapping';
-import type { Problem } from './readRow';
+import type { Problem } from './rowContext';
 import { CARGO_RANGES, MAX_ITEM_NAME_LENGTH, MAX_STOP_NAME_LENGTH } from '../../../entities/cargo';
 import type { Translate } from '../../../shared/i18n/translator';
 import type { Formatter } from '../../../shared/units/formatter';

@@ -3,10 +3,10 @@ import { getLabeledBasis, listMeasuredColumns, type WeightBasis } from './column
 import { hasTerm } from './headerLabel';
 import { parseCount, parseWeight } from './measures';
 import { resolveNumber } from './numbers';
-import { findWeightUnit, readRow, type ReadingRules, type RowValues } from './readRow';
+import { computeDensity, readRow } from './readRow';
+import { findWeightUnit, type ReadingRules, type RowValues } from './rowContext';
 import { getCell, type CargoRow, type SourceRow } from './rowKinds';
 import type { Column } from './tableLayout';
-import { getUnitVolume } from '../../../../modules/packing-engine/src/geometry';
 import type { CargoTotals } from '../../../entities/cargo';
 import { sumBy } from '../../../shared/collections/collections';
 import { convertToKg } from '../../../shared/units/units';
@@ -15,7 +15,7 @@ import { convertToKg } from '../../../shared/units/units';
 const WEIGHT_TOLERANCE_RATIO = 0.005;
 /** From foam to packed stone. Outside this range a weight probably has the other basis. */
 const USUAL_DENSITY_KG_PER_M3 = { min: 10, max: 2500 };
-const MM3_PER_M3 = 1e9;
+
 const MAX_SAMPLE_ROW_COUNT = 50;
 
 /** The file's own figures, where they differ from the rows that are ready. */
@@ -100,7 +100,7 @@ function compareWithLabeledColumn(samples: Sample[], columns: Column[], rules: R
 /** `isDoubtful` means that the user has to confirm the basis. */
 export function detectWeightBasis(
   source: Source,
-  rules: Omit<ReadingRules, 'weightBasis'>,
+  rules: ReadingRules,
 ): { basis: WeightBasis; isDoubtful: boolean } {
   const { cargoRows, totalRows, columns } = source;
   const { mapping } = rules;
@@ -115,7 +115,6 @@ export function detectWeightBasis(
   const comparedBasis = compareWithLabeledColumn(samples, columns, unitRules);
   if (comparedBasis) return { basis: comparedBasis, isDoubtful: false };
 
-  const getDensity = (sample: Sample) => (sample.weightKg * MM3_PER_M3) / getUnitVolume(sample);
   const totalsKg = listWeightTotals(source, unitRules);
   function isListedTotal(getFactor: (row: CargoRow) => number): boolean {
     if (totalsKg.length === 0) return false;
@@ -132,12 +131,12 @@ export function detectWeightBasis(
       listMeasuredColumns(mapping).some((column) => parseCount(getCell(cells, column))),
     );
     const isTooLight = samples.some(
-      (sample) => getDensity(sample) / sample.qty < USUAL_DENSITY_KG_PER_M3.min,
+      (sample) => computeDensity(sample) / sample.qty < USUAL_DENSITY_KG_PER_M3.min,
     );
     return { basis: sumsEveryColumn || isTooLight ? 'unit' : 'row', isDoubtful: true };
   }
   // Packing lists usually give gross and net weight for the whole row.
   const isGrossOrNet = mapping.weight !== undefined && hasTerm(mapping.weight, 'gross', 'net');
-  const isTooHeavy = samples.some((sample) => getDensity(sample) > USUAL_DENSITY_KG_PER_M3.max);
+  const isTooHeavy = samples.some((sample) => computeDensity(sample) > USUAL_DENSITY_KG_PER_M3.max);
   return { basis: 'unit', isDoubtful: isGrossOrNet || isTooHeavy };
 }

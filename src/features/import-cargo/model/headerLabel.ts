@@ -86,11 +86,13 @@ function readWording(header: string): Wording {
   const terms = words.flatMap((word) => TERM_BY_WORD.get(word) ?? []);
   const allowsAbbreviations =
     !terms.includes('number') && (unknownWords.length === 0 || terms.includes('size'));
-  const axes = words.flatMap(
-    (word) =>
-      AXES.find((axis) => axis === TERM_BY_WORD.get(word)) ??
-      (allowsAbbreviations ? (AXIS_BY_ABBREVIATION.get(word) ?? []) : []),
-  );
+  const spellsOutAxis = AXES.some((axis) => terms.includes(axis));
+  const axes = words.flatMap((word): Axis | [] => {
+    const abbreviatedAxis = allowsAbbreviations ? AXIS_BY_ABBREVIATION.get(word) : undefined;
+    // The letter in "Ancho (A)" and "Diameter (D)" repeats the word.
+    if (abbreviatedAxis === 'depth' && spellsOutAxis) return [];
+    return abbreviatedAxis ?? AXES.find((axis) => axis === TERM_BY_WORD.get(word)) ?? [];
+  });
   return {
     terms,
     unknownWordCount: unknownWords.length,
@@ -129,6 +131,7 @@ function getRole(wording: Wording): Role | undefined {
   if (ignoredRole) return ignoredRole;
   const constraint = CONSTRAINTS.find((term) => hasTerm(wording, term));
   if (constraint) return constraint;
+  if (hasTerm(wording, 'description')) return 'name';
 
   // "t", "to" and "mt" have other meanings, so they need a word such as "Brutto" or "Masse".
   const isWeightUnit = weightUnit === 'kg' || weightUnit === 'lb';

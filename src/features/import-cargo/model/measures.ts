@@ -11,7 +11,7 @@ import {
   type SourceWeightUnit,
 } from './vocabulary';
 
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 
 /** A number with the unit that its cell names, if any. */
 export type Measure<Unit = never> = { readings: NumberReadings; unit?: Unit };

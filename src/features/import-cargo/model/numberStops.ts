@@ -1,5 +1,5 @@
 import { cleanCell } from './cellText';
-import type { RowReading } from './readRow';
+import type { RowReading } from './rowContext';
 import { CARGO_RANGES, type StopNames } from '../../../entities/cargo';
 
 /** The stops that a folder already has. `lastStop` is the highest one with cargo, or 0. */

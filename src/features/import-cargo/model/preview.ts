@@ -6,11 +6,12 @@ import {
   type ColumnMapping,
   type WeightBasis,
 } from './columnMapping';
-import { detectDecimalSeparator } from './decimalSeparator';
+import { detectDecimalSeparator, isPossibleReading } from './decimalSeparator';
 import { detectWeightBasis, findTotalsMismatch } from './fileTotals';
 import type { DecimalSeparator } from './numbers';
 import { numberStops, type ExistingStops } from './numberStops';
-import { readRow, type Correction, type Problem, type ReadingRules } from './readRow';
+import { readRow } from './readRow';
+import type { Correction, Problem, ReadingRules } from './rowContext';
 import { classifyRows, type CargoRow } from './rowKinds';
 import { detectUnitSources } from './sourceUnits';
 import type { TableLayout } from './tableLayout';
@@ -38,7 +39,7 @@ export type Question = 'decimalSeparator' | 'units' | 'quantityColumn' | 'weight
 
 export type PreviewRow = CargoRow & { problems: Problem[]; draft?: CargoDraft };
 
-/** Decides how the table is read. Unlike createPreview, it does not depend on corrections. */
+/** Decides how the table is read, and reads it. A correction only repeats createPreview. */
 export function interpretTable(
   layout: TableLayout,
   choices: ImportChoices,
@@ -51,7 +52,7 @@ export function interpretTable(
   const intactRows = cargoRows.filter(({ defect }) => !defect);
   const numbers = detectDecimalSeparator(intactRows, columns, mapping);
   const { length, weight } = detectUnitSources(columns, mapping, skippedRows);
-  const partialRules = {
+  const rules: ReadingRules = {
     mapping,
     length: {
       ...length,
@@ -63,18 +64,23 @@ export function interpretTable(
       chosenUnit: choices.weightUnit,
       assumedUnit: weight.suggestedUnit ?? settings.weightUnit,
     },
+    weightBasis: 'unit',
     decimalSeparator: choices.decimalSeparator ?? numbers.separator,
     defaultStop: choices.stop ?? (mapping.stop ? undefined : 1),
   };
+  if (numbers.example && !isPossibleReading(numbers.example.row, rules)) {
+    rules.decimalSeparator = choices.decimalSeparator;
+  }
   const source = { cargoRows, totalRows, columns };
   const { basis, isDoubtful } = choices.weightBasis
     ? { basis: choices.weightBasis, isDoubtful: false }
-    : detectWeightBasis(source, partialRules);
-  const rules: ReadingRules = { ...partialRules, weightBasis: basis };
+    : detectWeightBasis(source, rules);
+  rules.weightBasis = basis;
   return {
     ...source,
     skippedRows,
     rules,
+    readings: cargoRows.map((row) => readRow(row, rules)),
     hasHeader: layout.headerIndexes.length > 0,
     missingFields: listMissingFields(mapping),
     ambiguousNumber: numbers.example,
@@ -84,7 +90,7 @@ export function interpretTable(
   };
 }
 
-export type Interpretation = ReturnType<typeof interpretTable>;
+type Interpretation = ReturnType<typeof interpretTable>;
 
 type PreviewOptions = {
   source: ImportSource;
@@ -98,7 +104,10 @@ type PreviewOptions = {
 export function createPreview(interpretation: Interpretation, options: PreviewOptions) {
   const { cargoRows, rules } = interpretation;
   const { source, settings, corrections, createName } = options;
-  const readings = cargoRows.map((row) => readRow(row, rules, corrections.get(row.rowNumber)));
+  const readings = cargoRows.map((row, index) => {
+    const correction = corrections.get(row.rowNumber);
+    return correction ? readRow(row, rules, correction) : interpretation.readings[index];
+  });
   const { stops, stopNames } = numberStops(readings, options.existingStops);
 
   const rows = cargoRows.map((row, index): PreviewRow => {

@@ -7,8 +7,7 @@ import type { ExternalFile } from '../../../shared/services/services';
 export const TABLE_LIMITS = { maxSizeMb: 5, maxRowCount: 10_000 };
 
 const MAX_FILE_SIZE_BYTES = TABLE_LIMITS.maxSizeMb * 1024 * 1024;
-/** Title and header rows do not count toward `maxRowCount`. */
-export const MAX_PREAMBLE_ROW_COUNT = 100;
+
 const SAMPLE_LENGTH = 16_384;
 
 /** In order of preference. A comma comes last, because it also occurs in numbers. */
@@ -49,14 +48,15 @@ function splitRows(text: string, delimiter: string): string[][] {
 export function parseTable(source: string): ReadResult {
   if (source.length > MAX_FILE_SIZE_BYTES) return { failure: 'tooLarge' };
   if (BINARY_PATTERN.test(source.slice(0, SAMPLE_LENGTH))) return { failure: 'binary' };
-  const text = source.replace(/\r\n?/g, '\n').replace(/\n$/, '');
+  const text = source.replace(/\r\n?/g, '\n');
   if (text.trim() === '') return { failure: 'empty' };
 
   const table = splitRows(text, detectDelimiter(text.slice(0, SAMPLE_LENGTH)) ?? ',');
   const filledRows = table.filter((cells) => cells.some((cell) => cell.trim() !== ''));
-  if (filledRows.length > TABLE_LIMITS.maxRowCount + MAX_PREAMBLE_ROW_COUNT)
-    return { failure: 'tooManyRows' };
-  return filledRows.some((cells) => cells.length > 1) ? { table } : { failure: 'noTable' };
+  if (!filledRows.some((cells) => cells.length > 1)) return { failure: 'noTable' };
+  // The header does not count, and neither do the empty rows that spreadsheets export at the end.
+  if (filledRows.length > TABLE_LIMITS.maxRowCount + 1) return { failure: 'tooManyRows' };
+  return { table: table.slice(0, table.lastIndexOf(filledRows[filledRows.length - 1]) + 1) };
 }
 
 export async function readFileTable(file: ExternalFile): Promise<ReadResult> {

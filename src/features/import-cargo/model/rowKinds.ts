@@ -20,7 +20,10 @@ export type CargoRow = SourceRow & {
 export type SkippedRow = SourceRow & { kind: 'empty' | 'text' | 'total' };
 
 export function getCell(cells: string[], column: Column | undefined): string {
-  return column ? (cells[column.index] ?? '') : '';
+  if (!column) return '';
+  const cell = cells[column.index] ?? '';
+  const inches = column.inchIndex === undefined ? '' : (cells[column.inchIndex] ?? '');
+  return inches === '' ? cell : `${cell || 0} ft ${inches} in`;
 }
 
 function getFilledCells(cells: string[], columns: Column[]): string[] {
@@ -74,12 +77,13 @@ export function classifyRows(layout: TableLayout, mapping: ColumnMapping) {
     if (cells.every(isBlank)) return 'empty';
     if (index < bodyIndex) return 'text';
     const figureCells = getFilledCells(cells, figureColumns);
-    if (!figureCells.some(startsWithNumber) && isHeaderRow(figureCells)) return 'header';
+    const hasNumbers = figureCells.some(startsWithNumber);
+    if (!hasNumbers && sizeColumns.length > 0 && isHeaderRow(figureCells)) return 'header';
     const sizeCells = getFilledCells(cells, sizeColumns);
-    const hasSize = sizeCells.filter(startsWithNumber).length > 1 || /\d.*[x×*]/i.test(sizeCells[0] ?? '');
+    const hasSize =
+      sizeCells.filter(startsWithNumber).length > 1 || /\d.*[x×*]/i.test(sizeCells[0] ?? '');
     if (hasTotalLabel(cells, mapping, hasSize)) return 'total';
-    const hasFigures = hasSize || figureCells.some(startsWithNumber);
-    if (!hasFigures && figureCells.length < MIN_CARGO_CELL_COUNT) return 'text';
+    if (!hasNumbers && !hasSize && figureCells.length < MIN_CARGO_CELL_COUNT) return 'text';
     return sizeCells.length === 0 && isUnlabeledTotal(cells, index) ? 'total' : 'cargo';
   }
 

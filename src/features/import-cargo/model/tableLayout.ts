@@ -1,10 +1,10 @@
 import { cleanCell, isBlank, startsWithNumber } from './cellText';
 import { readHeaderLabel, type HeaderLabel } from './headerLabel';
-import { isCombinedSize } from './measures';
-import { MAX_PREAMBLE_ROW_COUNT } from './readTable';
+import { INCHES_PER_FOOT, isCombinedSize } from './measures';
 import { LENGTH_UNIT_BY_WORD, WEIGHT_UNIT_BY_WORD } from './vocabulary';
 import { findMaxBy, groupBy } from '../../../shared/collections/collections';
 
+const MAX_PREAMBLE_ROW_COUNT = 100;
 const MIN_HEADER_ROLE_COUNT = 2;
 const MIN_DATA_ROW_NUMBER_COUNT = 3;
 const MAX_SAMPLE_COUNT = 20;
@@ -17,6 +17,8 @@ export type Column = HeaderLabel & {
   header: string;
   /** The first filled cells of the rows with figures. */
   samples: string[];
+  /** For a column of feet, the index of the column with the remaining inches. */
+  inchIndex?: number;
 };
 
 export type TableLayout = {
@@ -129,6 +131,14 @@ function collectSamples(rows: string[][], columnIndex: number): string[] {
   return samples;
 }
 
+/** Tells "10 | 6" in feet and inches from "10.5 | 126", the same length in two units. */
+function linkInchColumn(column: Column, next: Column | undefined): Column {
+  const isPair =
+    column.lengthUnit === 'ft' && next?.lengthUnit === 'in' && next.role === column.role;
+  const isRemainder = isPair && next.samples.some((cell) => parseFloat(cell) < INCHES_PER_FOOT);
+  return isRemainder ? { ...column, inchIndex: next.index } : column;
+}
+
 /** Finds the header of `table` and describes its columns. */
 export function detectLayout(table: string[][]): TableLayout {
   const rows = table.map((cells) => cells.slice(0, MAX_COLUMN_COUNT).map(cleanCell));
@@ -147,5 +157,6 @@ export function detectLayout(table: string[][]): TableLayout {
     };
   });
   const expectedCellCount = Math.max(headers.length, usualCellCount);
-  return { rows, headerIndexes, bodyIndex, columns, expectedCellCount };
+  const linkedColumns = columns.map((column, index) => linkInchColumn(column, columns[index + 1]));
+  return { rows, headerIndexes, bodyIndex, columns: linkedColumns, expectedCellCount };
 }

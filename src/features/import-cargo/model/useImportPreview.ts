@@ -9,7 +9,7 @@ import {
   type ImportSource,
   type Question,
 } from './preview';
-import type { Correction } from './readRow';
+import type { Correction } from './rowContext';
 import { detectLayout } from './tableLayout';
 import { selectFolderItems, type Folder, type StopChoice } from '../../../entities/cargo';
 import { selectSettings } from '../../../entities/settings';

@@ -40,7 +40,8 @@ const WORDS_BY_TERM = {
   weight: 'weight weights wt wgt gewicht gew peso pesos',
   gross: 'gross brutto bruto brutos',
   net: 'net nett netto neto netos',
-  total: 'total totals ttl tot sum line row extended gesamt ges summe zeile totales linea',
+  total: `total totals ttl tot sum line row extended shipment gesamt ges summe zeile zeilen
+    positions sendungs totales linea`,
   each: 'each ea single einzel unitario unitaria',
   per: 'per je pro por',
   // Counts
@@ -53,10 +54,11 @@ const WORDS_BY_TERM = {
   pieces: 'pieces pcs units items stuckzahl stueckzahl einheiten piezas pzas unidades uds unds',
   carton: `carton ctn box case crate package pkg pack parcel karton kiste packstuck packstueck
     kollo collo paket caja bulto paquete`,
-  cartons: `cartons ctns boxes cases crates packages pkgs packs parcels drums rolls kartons kisten
+  cartons: `cartons ctns boxes cases crates packages pkgs packs parcels drums rolls bundles bags
+    kartons kisten fasser rollen bidones rollos sacos
     packstucke packstuecke colli collis kolli pakete cajas cartones bultos paquetes`,
   pallet: 'pallet plt skid palette pal palet pale tarima',
-  pallets: 'pallets plts skids paletten palets pales tarimas',
+  pallets: 'pallets plts skids paletten europaletten palets pales tarimas',
   // Text
   name: 'name bezeichnung benennung nombre denominacion',
   description: 'description desc descr designation beschreibung kurztext descripcion concepto',
@@ -104,9 +106,13 @@ export const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   [/[ø⌀∅φ]/gi, ' diameter '],
   [/#|\bn\.? ?[°º]/gi, ' no '],
   [/[€$£]/g, ' price '],
+  [/\bdía\b/gi, ' fecha '],
   [/["″”]\s*[)\]]?$/, ' inch'],
   [/[/／]/g, ' per '],
 ];
+
+const COMPOUND_STEMS = `gewicht brutto netto gesamt einzel anzahl menge lange laenge breite hohe
+  hoehe durchmesser abmessung preis volumen bezeichnung beschreibung nummer datum zolltarif`;
 
 /** Phrases, abbreviations and German compounds, rewritten in order as words of the vocabulary. */
 export const PHRASE_REPLACEMENTS: [RegExp, string][] = [
@@ -118,8 +124,10 @@ export const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   [/\bq ty\b|\b(no|number) of\b|^nos$/g, 'qty'],
   [/^(tons|tonnes|tonnen|toneladas)$/, 'weight t'],
   [/\bc per u\b/g, 'each'],
-  [/\bhandling units\b|\bladeeinheiten\b/g, 'packages'],
-  [/\b(per|je|pro) pos(ition)?\b/g, 'total'],
+  [/\bhandling units?\b|^h per u\b|\bladeeinheiten\b/g, 'packages'],
+  [/\b(per|je|pro) pos(ition)?\b|\bext (?=weight|wt)/g, 'total '],
+  [/\b(in|im|en) (?=(carton|ctn|box|karton|caja)\b)/g, 'per '],
+  [/\b(euro?|einweg) ?(?=pal)/g, ''],
   [/\bdim(ensional)? (weight|wt)\b|\bloading met\w+|\bmetros lineales|\bcu ft\b/g, 'volume'],
   [/\b(non|not|no|nicht|do not) (stack|stapel|apil|remont)\w*|\bno top load\b/g, 'notopload'],
   [/\bmax\w* (top )?load\b|\btop load\b|\bstack\w* (weight|load|height)\b/g, 'capacity'],
@@ -130,16 +138,21 @@ export const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   [/\b(?=lwh|lbh|whd|wdh|hwd|bht|hbt)(\w)(\w)(\w)\b/g, '$1 $2 $3'],
   [/\b(pack|aussen|innen|karton|paletten)masse?\b/g, '$1 masse'],
   [/^mass\b(?!.*\b[cm]?m$)/, 'weight'],
-  [
-    /(gewicht|brutto|netto|gesamt|einzel|anzahl|menge|lange|laenge|breite|hohe|hoehe|durchmesser|abmessung|preis|volumen|bezeichnung|beschreibung|nummer|datum|zolltarif)/g,
-    ' $1 ',
-  ],
+  [new RegExp(COMPOUND_STEMS.replace(/\s+/g, '|'), 'g'), ' $& '],
 ];
 
 export const FLAG_BY_WORD = indexWords({
   yes: 'yes y true 1 x ✓ ✔ ja j wahr si sí s verdadero',
   no: 'no n false 0 nein falsch falso',
 });
+
+/** Cells that repeat the property instead of answering yes. */
+export const FLAG_PHRASES = {
+  stackable: /^(stackable|stapelbar|apilable|remontable)$/i,
+  noTopLoad:
+    /^((non|not|no|nicht|un|do not)[ -]?(stack(able)?|stapelbar|apilable|remontable)|no top load)$/i,
+  upright: /^(upright( only)?|this (side|way) up|aufrecht|stehend|vertical)$/i,
+};
 
 /** In a column of tick marks, an empty cell means no. */
 export const TICK_MARK_PATTERN = /^[x✓✔]$/i;

@@ -13,16 +13,19 @@ import { FIELDS, type Field } from '../model/columnMapping';
 import { getCell } from '../model/rowKinds';
 import type { ImportState } from '../model/useImportPreview';
 
+/** "Weight (kg)" becomes "(kg)" after the label "Weight". */
+function removeLabel(header: string, label: string): string {
+  const startsWithLabel = `${header} `.toLowerCase().startsWith(`${label} `.toLowerCase());
+  return startsWithLabel ? header.slice(label.length).trim() : header;
+}
+
 function ColumnChip({ field, state: { preview } }: { field: Field; state: ImportState }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const column = preview.rules.mapping[field];
   const label = t(`importCargo.field.${field}`);
   const title = column ? getColumnTitle(column, t) : '?';
-  const detail = [
-    title.toLowerCase() !== label.toLowerCase() && title,
-    getUnitOverride(preview, field),
-  ]
+  const detail = [removeLabel(title, label), getUnitOverride(preview, field)]
     .filter(Boolean)
     .join(' · ');
   return (

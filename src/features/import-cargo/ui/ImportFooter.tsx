@@ -16,10 +16,15 @@ import type { ImportState } from '../model/useImportPreview';
 
 const MAX_LISTED_ROW_COUNT = 10;
 
-type Props = { folder: Folder; state: ImportState; onImported: () => void };
+type Props = {
+  folder: Folder;
+  state: ImportState;
+  onChangeColumns: () => void;
+  onImported: () => void;
+};
 
 /** The totals of the rows that are ready, above the button that confirms an answer or imports. */
-export function ImportFooter({ folder, state, onImported }: Props) {
+export function ImportFooter({ folder, state, onChangeColumns, onImported }: Props) {
   const { t } = useTranslation();
   const { formatWeight, formatVolume } = useFormatter();
   const dispatch = useStoreDispatch();
@@ -51,6 +56,19 @@ export function ImportFooter({ folder, state, onImported }: Props) {
     reportResult();
   });
 
+  function getAction() {
+    if (question) {
+      return {
+        label: t(`importCargo.question.${question}.confirm`),
+        isDisabled: question === 'decimalSeparator' && !rules.decimalSeparator,
+        onPress: state.confirmAnswer,
+      };
+    }
+    if (drafts.length === 0)
+      return { label: t('importCargo.columns.changeAll'), onPress: onChangeColumns };
+    return { label: t('importCargo.import', { count: drafts.length }), onPress: importRows };
+  }
+
   return (
     <>
       {drafts.length > 0 && (
@@ -62,20 +80,7 @@ export function ImportFooter({ folder, state, onImported }: Props) {
           ].join('  ·  ')}
         </Text>
       )}
-      {question ? (
-        <Button
-          label={t(`importCargo.question.${question}.confirm`)}
-          isDisabled={question === 'decimalSeparator' && !rules.decimalSeparator}
-          onPress={state.confirmAnswer}
-        />
-      ) : (
-        <Button
-          label={t('importCargo.import', { count: drafts.length })}
-          isDisabled={drafts.length === 0}
-          isBusy={isImporting}
-          onPress={importRows}
-        />
-      )}
+      <Button {...getAction()} isBusy={isImporting} />
     </>
   );
 }

@@ -96,7 +96,14 @@ export function ImportPreviewScreen({ folder, table, source, subtitle, onImporte
       layout="fixed"
       title={t('importCargo.title')}
       subtitle={subtitle}
-      footer={<ImportFooter folder={folder} state={state} onImported={onImported} />}
+      footer={
+        <ImportFooter
+          folder={folder}
+          state={state}
+          onChangeColumns={openColumnsSheet}
+          onImported={onImported}
+        />
+      }
     >
       <FlashList
         ref={listRef}

@@ -10,7 +10,7 @@ import { useFormatter } from '../../../shared/units/FormatterContext';
 import { DIMENSION_FIELDS } from '../model/columnMapping';
 import { describeProblem } from '../model/describeProblem';
 import type { PreviewRow } from '../model/preview';
-import { getFieldText, type Correction, type ReadingRules } from '../model/readRow';
+import { getFieldText, type Correction, type ReadingRules } from '../model/rowContext';
 
 const MAX_SHOWN_PROBLEM_COUNT = 2;
 
@@ -88,7 +88,7 @@ export function PreviewRowItem(props: Props) {
   ];
   return (
     <Touchable label={label.filter(Boolean).join(', ')} onPress={props.onPress}>
-      <CargoRow item={draft} detail={stopName} leading={<RowNumber rowNumber={rowNumber} />} />
+      <CargoRow item={draft} stopName={stopName} leading={<RowNumber rowNumber={rowNumber} />} />
     </Touchable>
   );
 }

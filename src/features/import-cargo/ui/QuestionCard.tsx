@@ -38,14 +38,14 @@ function SeparatorQuestion({ state: { preview, choices, selectAnswer } }: Props)
   const styles = useStyles();
   const { decimalSeparator } = useFormatter();
   if (!preview.ambiguousNumber) return null;
-  const { text, rowNumber, readings } = preview.ambiguousNumber;
+  const { text, row, readings } = preview.ambiguousNumber;
   const separators = (['.', ','] as const)
     .slice()
     .sort((first, second) => readings[second] - readings[first]);
   return (
     <QuestionFrame
       title={t('importCargo.question.decimalSeparator.title', { text })}
-      message={t('importCargo.question.decimalSeparator.message', { row: rowNumber })}
+      message={t('importCargo.question.decimalSeparator.message', { row: row.rowNumber })}
     >
       <View role="radiogroup" style={styles.options}>
         {separators.map((separator, index) => (

@@ -19,13 +19,8 @@ import { isDimensionField } from '../model/choices';
 import { BOX_AXES, type Field } from '../model/columnMapping';
 import { describeProblem } from '../model/describeProblem';
 import type { Preview, PreviewRow } from '../model/preview';
-import {
-  findLengthUnit,
-  findWeightUnit,
-  getFieldText,
-  readRow,
-  type Correction,
-} from '../model/readRow';
+import { readRow } from '../model/readRow';
+import { findLengthUnit, findWeightUnit, getFieldText, type Correction } from '../model/rowContext';
 
 /** Each group is one line of the form. */
 const FIELD_GROUPS: Field[][] = [
@@ -37,7 +32,14 @@ const FIELD_GROUPS: Field[][] = [
   ['stackable', 'noTopLoad', 'maxStack', 'upright'],
 ];
 
-const NUMBER_FIELDS: Field[] = [...BOX_AXES, 'diameter', 'weight', 'qty', 'piecesPerUnit', 'maxStack'];
+const NUMBER_FIELDS: Field[] = [
+  ...BOX_AXES,
+  'diameter',
+  'weight',
+  'qty',
+  'piecesPerUnit',
+  'maxStack',
+];
 /** The upright switch replaces this column, unless its cell is invalid. */
 const SWITCH_FIELD: Field = 'upright';
 

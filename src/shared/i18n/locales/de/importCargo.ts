@@ -78,6 +78,7 @@ export const importCargo: Catalog['importCargo'] = {
   columns: {
     title: 'Spalten',
     change: 'Ändern',
+    changeAll: 'Spalten und Einheiten ändern',
     sheetTitle: 'Spalten und Einheiten',
     numbered: 'Spalte {{number}}',
     none: 'Keine',

@@ -72,6 +72,7 @@ export const importCargo = {
   columns: {
     title: 'Columns',
     change: 'Change',
+    changeAll: 'Change columns and units',
     sheetTitle: 'Columns and units',
     numbered: 'Column {{number}}',
     none: 'None',

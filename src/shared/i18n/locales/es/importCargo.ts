@@ -76,6 +76,7 @@ export const importCargo: Catalog['importCargo'] = {
   columns: {
     title: 'Columnas',
     change: 'Cambiar',
+    changeAll: 'Cambiar columnas y unidades',
     sheetTitle: 'Columnas y unidades',
     numbered: 'Columna {{number}}',
     none: 'Ninguna',
