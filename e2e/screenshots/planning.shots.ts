@@ -3,8 +3,17 @@ import type { Page } from '@playwright/test';
 import { captureScreen, test } from './capture';
 import { SAMPLES, type Sample } from '../../dev/samples/samples';
 import { routes } from '../../src/shared/navigation/routes';
-import { buildCargoDraft, buildOwnCopy, buildVehicle } from '../../test/builders';
-import { addPlan, addSample, expect, navigateTo, openApp, pressButton } from '../support/app';
+import { buildCargoDraft, buildCargoItem, buildOwnCopy, buildVehicle } from '../../test/builders';
+import { buildPlanDocument } from '../../test/buildPlanDocument';
+import {
+  addPlan,
+  addSample,
+  expect,
+  navigateTo,
+  openApp,
+  openTab,
+  pressButton,
+} from '../support/app';
 
 const ROUTE = SAMPLES['Five-stop route'];
 const LONG_RUN_TIMEOUT_MS = 120_000;
@@ -49,7 +58,8 @@ test('setup and result of a route', async ({ page, t }) => {
 
   await pressButton(page, t('planSetup.calculate'));
   await expect(page.getByRole('heading', { name: t('planResult.title') })).toBeVisible();
-  await captureScrolled(page, 'result-route', 2);
+  await captureScrolled(page, 'result-route');
+  await page.mouse.wheel(0, -3000);
   await page.getByRole('radio', { name: t('plan.leg.after', { stop: 2 }) }).click();
   await captureScreen(page, 'result-leg');
   await pressButton(page, t('common.save'));
@@ -115,4 +125,41 @@ test('result states', async ({ page }) => {
   await captureScrolled(page, 'result-trailer');
   await openResult(page, { ...ROUTE, folder: { name: 'Beams', items: [steelBeams] } });
   await captureScreen(page, 'result-nothing-loaded');
+});
+
+test('an imported plan that is off center and splits a stop', async ({ page, t }) => {
+  const crate = { name: 'Crates', lengthMm: 1200, widthMm: 800, heightMm: 1000, weightKg: 900 };
+  const items = [
+    buildCargoItem({ ...crate, id: 'a', qty: 1, stop: 1 }),
+    buildCargoItem({ ...crate, id: 'b', qty: 3, stop: 2 }),
+  ];
+  const document = buildPlanDocument({
+    items,
+    stopNames: ROUTE.folder.stopNames,
+    loads: [
+      { placements: [{ itemId: 'b' }, { itemId: 'a', xMm: 2000 }] },
+      {
+        vehicle: buildOwnCopy('van-3-5-t', { origin: 'market', hasEstimatedCost: true }),
+        placements: [
+          { itemId: 'b', yMm: 600 },
+          { itemId: 'b', xMm: 1205, yMm: 600 },
+        ],
+      },
+    ],
+  });
+  await openApp(page);
+  await openTab(page, t('common.tabs.plans'));
+  const fileChooser = page.waitForEvent('filechooser');
+  await page
+    .getByRole('button', { name: t('plans.import') })
+    .first()
+    .click();
+  const buffer = Buffer.from(JSON.stringify(document));
+  await (await fileChooser).setFiles({ name: 'a.loadplan', mimeType: 'application/json', buffer });
+  await page.waitForURL(/viewer/);
+  const [, , planId] = new URL(page.url()).pathname.split('/');
+  await navigateTo(page, routes.planResult(planId));
+  await captureScrolled(page, 'result-imported');
+  await pressButton(page, t('planResult.summary.overLimit', { count: 1 }));
+  await captureScreen(page, 'result-over-payload');
 });

@@ -5,7 +5,7 @@ import { StopFloorPlan } from './StopFloorPlan';
 import { describeUnit } from '../../entities/cargo';
 import { StopBadge } from '../../entities/cargo/ui/StopBadge';
 import { UnitPicture } from '../../entities/cargo/ui/UnitPicture';
-import { describePosition, type Load, type LoadStop, type PlacedUnit } from '../../entities/plan';
+import { describeExtent, type Load, type LoadStop, type PlacedUnit } from '../../entities/plan';
 import { spacing } from '../../shared/theme';
 import { CardSegment, Column, Row, Text, useCardStyles } from '../../shared/ui';
 import { useFormatter } from '../../shared/units/FormatterContext';
@@ -49,7 +49,7 @@ export function UnloadingRow(props: { load: Load; units: PlacedUnit[]; isLast: b
           <Text weight="semibold">
             {formatter.formatNumber(units.length)} × {item.name}
           </Text>
-          <Text variant="detail">{describePosition(units, load.vehicle, { t, formatter })}</Text>
+          <Text variant="detail">{describeExtent(units, load.vehicle, { t, formatter })}</Text>
           <Text variant="caption" color="textSecondary">
             {describeUnit(item, formatter)}
           </Text>

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import type { Load, LoadStop, PlacedUnit } from '../../entities/plan';
-import { getStopColor, useColors } from '../../shared/theme';
+import { groupBy } from '../../shared/collections/collections';
+import { useColors } from '../../shared/theme';
 import { Column, Row, Text } from '../../shared/ui';
 import { useFormatter } from '../../shared/units/FormatterContext';
 
@@ -28,7 +29,15 @@ function traceFootprints(units: PlacedUnit[]): string {
   return [...new Set(units.map(traceFootprint))].join('');
 }
 
-/** The vehicle from above on arrival: this stop's cargo in its color, later stops in gray. */
+/** One path per item color, with the color of the highest unit drawn last. */
+function traceColoredFootprints(units: PlacedUnit[]) {
+  const topDownUnits = [...units].sort((first, second) => second.max.z - first.max.z);
+  return [...groupBy(topDownUnits, (unit) => unit.color)]
+    .map(([color, colorUnits]) => ({ color, outline: traceFootprints(colorUnits) }))
+    .reverse();
+}
+
+/** The vehicle from above on arrival: this stop's cargo in color, later stops in gray. */
 export function StopFloorPlan({ load, loadStop }: { load: Load; loadStop: LoadStop }) {
   const { innerLMm, innerWMm } = load.vehicle;
   const { t } = useTranslation();
@@ -37,7 +46,7 @@ export function StopFloorPlan({ load, loadStop }: { load: Load; loadStop: LoadSt
   const outlines = useMemo(
     () => ({
       laterStops: traceFootprints(load.units.slice(0, loadStop.firstUnitIndex)),
-      thisStop: traceFootprints(loadStop.units),
+      thisStop: traceColoredFootprints(loadStop.units),
     }),
     [load, loadStop],
   );
@@ -72,7 +81,9 @@ export function StopFloorPlan({ load, loadStop }: { load: Load; loadStop: LoadSt
             strokeWidth={wallMm / 2}
           />
           <Path d={outlines.laterStops} fill={colors.outline} {...seamProps} />
-          <Path d={outlines.thisStop} fill={getStopColor(loadStop.stop)} {...seamProps} />
+          {outlines.thisStop.map(({ color, outline }) => (
+            <Path key={color} d={outline} fill={color} {...seamProps} />
+          ))}
           <Path
             d={`M${innerLMm + wallMm / 2} 0v${-innerWMm}`}
             stroke={colors.accentFill}

@@ -8,6 +8,7 @@ import { LegSelector } from './LegSelector';
 import { LegWeights, PeakAxleBanner } from './LegWeights';
 import { LoadGauges } from './LoadGauges';
 import { LoadStops } from './LoadStops';
+import { ReplanButton } from './ReplanButton';
 import { WeightChart } from './WeightChart';
 import { getLoadOnLeg, type Load, type PlanDocument, type PlanWarning } from '../../entities/plan';
 import { LoadPicture } from '../../entities/plan/ui/LoadPicture';
@@ -67,7 +68,8 @@ export function LoadCard({ load, document, warnings }: Props) {
   const leg = load.legs[legIndex];
   const loadOnLeg = useMemo(() => getLoadOnLeg(load, leg), [load, leg]);
   const hasSeveralLegs = load.legs.length > 1;
-  const hasAxleWarning = warnings.some(({ type }) => type === 'axle');
+  const limitWarnings = warnings.filter(({ severity }) => severity === 'danger');
+  const hasWeightWarning = limitWarnings.length > 0 || warnings.some(({ type }) => type === 'axle');
   const renderBanner = (warning: PlanWarning, index: number) => (
     <WarningBanner key={index} warning={warning} document={document} />
   );
@@ -76,7 +78,8 @@ export function LoadCard({ load, document, warnings }: Props) {
     <View style={cardStyles.card}>
       <View style={cardStyles.content}>
         <LoadHeader load={load} document={document} />
-        {warnings.filter(({ severity }) => severity === 'danger').map(renderBanner)}
+        {limitWarnings.map(renderBanner)}
+        {limitWarnings.length > 0 && <ReplanButton document={document} />}
         <Touchable
           label={t('planResult.vehicle.open3d', { name: load.vehicle.name })}
           onPress={() => router.navigate(routes.viewer(document.plan.id, load.index))}
@@ -94,7 +97,7 @@ export function LoadCard({ load, document, warnings }: Props) {
           />
         )}
         <LegWeights load={load} leg={leg} />
-        {hasSeveralLegs && !hasAxleWarning && <PeakAxleBanner load={load} />}
+        {hasSeveralLegs && !hasWeightWarning && <PeakAxleBanner load={load} />}
         {warnings.filter(({ severity }) => severity !== 'danger').map(renderBanner)}
         <Divider />
         <WeightChart load={loadOnLeg} departureLoad={load} />

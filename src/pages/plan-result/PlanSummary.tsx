@@ -44,7 +44,7 @@ export function PlanSummary({ document }: { document: PlanDocument }) {
         <Row>
           <Tag
             icon={Download}
-            label={`${t('planResult.summary.imported')} · ${formatDate(plan.createdAt)}`}
+            label={t('planResult.summary.imported', { date: formatDate(plan.createdAt) })}
           />
         </Row>
       )}

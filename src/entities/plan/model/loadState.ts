@@ -62,8 +62,8 @@ export function createLoadStateReader(vehicle: Vehicle, units: readonly PlacedUn
       unitCount === 0
         ? { x: vehicle.innerLMm / 2, y: vehicle.innerWMm / 2, z: 0 }
         : { x: x / weightKg, y: y / weightKg, z: z / weightKg };
-    const lateralOffsetRatio = centerOfGravity.y / vehicle.innerWMm - 0.5;
-    const lengthwiseOffsetRatio = centerOfGravity.x / vehicle.innerLMm - 0.5;
+    const lateralOffsetRatio = (centerOfGravity.y - vehicle.innerWMm / 2) / vehicle.innerWMm;
+    const lengthwiseOffsetRatio = (centerOfGravity.x - vehicle.innerLMm / 2) / vehicle.innerLMm;
     return {
       unitCount,
       weightKg,

@@ -28,12 +28,8 @@ export function describeLeg({ afterStop }: Leg, t: Translate): string {
     : t('plan.leg.afterStop', { stop: afterStop });
 }
 
-/** Where units sit: "3.1 m from front · left · layer 3". */
-export function describePosition(
-  units: readonly PlacedUnit[],
-  vehicle: Vehicle,
-  { t, formatter }: LabelContext,
-): string {
+/** "left · layer 3". */
+function describeLaneAndLayers(units: readonly PlacedUnit[], vehicle: Vehicle, t: Translate) {
   const { min, max } = mergeBounds(units);
   const offsetRatio = (min.y + max.y) / 2 / vehicle.innerWMm - 0.5;
   const side = offsetRatio < 0 ? 'left' : 'right';
@@ -42,14 +38,39 @@ export function describePosition(
   const layers = units.map((unit) => unit.placement.layerIndex + 1);
   const [first, last] = [Math.min(...layers), Math.max(...layers)];
   return [
-    min.x === 0
-      ? t('plan.position.atFront')
-      : t('plan.position.fromFront', { distance: formatter.formatDistance(min.x) }),
     t(`plan.position.${isFullWidth ? 'fullWidth' : lane}`),
     first === last
       ? t('plan.position.layer', { layer: first })
       : t('plan.position.layers', { first, last }),
   ].join(' · ');
+}
+
+/** Where a unit or block starts: "3.1 m from front · left · layer 3". */
+export function describePosition(
+  units: readonly PlacedUnit[],
+  vehicle: Vehicle,
+  { t, formatter }: LabelContext,
+): string {
+  const { min } = mergeBounds(units);
+  const start =
+    min.x === 0
+      ? t('plan.position.atFront')
+      : t('plan.position.fromFront', { distance: formatter.formatDistance(min.x) });
+  return `${start} · ${describeLaneAndLayers(units, vehicle, t)}`;
+}
+
+/** Where units that may be scattered sit: "3.1 m to 5.2 m from front · left · layers 1–3". */
+export function describeExtent(
+  units: readonly PlacedUnit[],
+  vehicle: Vehicle,
+  { t, formatter }: LabelContext,
+): string {
+  const { min, max } = mergeBounds(units);
+  const extent = t('plan.position.extent', {
+    start: formatter.formatDistance(min.x),
+    end: formatter.formatDistance(max.x),
+  });
+  return `${extent} · ${describeLaneAndLayers(units, vehicle, t)}`;
 }
 
 /** How a unit is turned: "Upright, lengthwise". */

@@ -71,7 +71,9 @@ export function StopOrderSection({ folder, stops, scrollViewRef }: Props) {
           keyExtractor={getStopKey}
           scrollableRef={scrollViewRef}
           overDrag="vertical"
+          // A touch on the handle is always a drag, however fast it starts.
           dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           activeItemScale={1.03}
           enableActiveItemSnap={false}
           itemEntering={null}

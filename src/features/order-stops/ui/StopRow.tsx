@@ -38,7 +38,7 @@ export function StopRow({ stopCargo, name, index, stopCount, onPress, onMove }: 
   return (
     <Row gap="none" align="stretch" style={styles.row}>
       <Touchable
-        label={`${t('common.stopNumber', { stop })}, ${name}, ${totals}`}
+        label={`${stop}. ${name}, ${totals}`}
         accessibilityActions={moves.map((move) => ({
           name: move.name,
           label: t(`planSetup.stops.move.${move.name}`),

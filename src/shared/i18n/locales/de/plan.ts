@@ -27,6 +27,7 @@ export const plan: Catalog['plan'] = {
   position: {
     atFront: 'An der Stirnwand',
     fromFront: '{{distance}} ab Stirnwand',
+    extent: '{{start}} bis {{end}} ab Stirnwand',
     left: 'links',
     center: 'mittig',
     right: 'rechts',

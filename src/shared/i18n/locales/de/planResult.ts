@@ -11,7 +11,7 @@ export const planResult: Catalog['planResult'] = {
     allLoaded_one: '{{count, number}} Packstück geladen',
     allLoaded_other: 'Alle {{count, number}} Packstücke geladen',
     partlyLoaded: '{{loadedCount, number}} von {{totalCount, number}} geladen',
-    imported: 'Importiert',
+    imported: 'Importiert · geplant am {{date}}',
     overLimit_one: '{{count, number}} Fahrzeug hält seine Gewichtsgrenzen nicht ein.',
     overLimit_other: '{{count, number}} Fahrzeuge halten ihre Gewichtsgrenzen nicht ein.',
   },

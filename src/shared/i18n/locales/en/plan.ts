@@ -25,6 +25,7 @@ export const plan = {
   position: {
     atFront: 'At the front wall',
     fromFront: '{{distance}} from front',
+    extent: '{{start}} to {{end}} from front',
     left: 'left',
     center: 'center',
     right: 'right',

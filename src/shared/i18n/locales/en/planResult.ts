@@ -9,7 +9,7 @@ export const planResult = {
     allLoaded_one: '{{count, number}} unit loaded',
     allLoaded_other: 'All {{count, number}} units loaded',
     partlyLoaded: '{{loadedCount, number}} of {{totalCount, number}} loaded',
-    imported: 'Imported',
+    imported: 'Imported · planned {{date}}',
     overLimit_one: '{{count, number}} vehicle is outside its weight limits.',
     overLimit_other: '{{count, number}} vehicles are outside their weight limits.',
   },

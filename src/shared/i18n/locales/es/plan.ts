@@ -27,6 +27,7 @@ export const plan: Catalog['plan'] = {
   position: {
     atFront: 'Contra el frontal',
     fromFront: 'A {{distance}} del frontal',
+    extent: 'De {{start}} a {{end}} del frontal',
     left: 'izquierda',
     center: 'centro',
     right: 'derecha',

@@ -11,7 +11,7 @@ export const planResult: Catalog['planResult'] = {
     allLoaded_one: '{{count, number}} bulto cargado',
     allLoaded_other: 'Los {{count, number}} bultos cargados',
     partlyLoaded: '{{loadedCount, number}} de {{totalCount, number}} cargados',
-    imported: 'Importado',
+    imported: 'Importado · creado el {{date}}',
     overLimit_one: '{{count, number}} vehículo incumple sus límites de peso.',
     overLimit_other: '{{count, number}} vehículos incumplen sus límites de peso.',
   },
