@@ -1,6 +1,9 @@
 // Third-party native libraries, replaced by the mocks that they ship.
 import 'react-native-gesture-handler/jestSetup';
 
+import type { PropsWithChildren } from 'react';
+import type { SortableGridProps } from 'react-native-sortables';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -22,3 +25,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// This library ships no mock and does not run on Reanimated's. The flows cover dragging.
+jest.mock('react-native-sortables', () => {
+  const { createElement, Fragment } = jest.requireActual('react');
+  return {
+    Grid: ({ data, keyExtractor, renderItem }: Required<SortableGridProps<unknown>>) =>
+      data.map((item, index) =>
+        createElement(Fragment, { key: keyExtractor(item) }, renderItem({ item, index })),
+      ),
+    Handle: ({ children }: PropsWithChildren) => children,
+  };
+});
