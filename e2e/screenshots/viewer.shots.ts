@@ -48,7 +48,7 @@ test('five-stop route', async ({ page, t }) => {
   await openViewer(page, SAMPLES['Five-stop route']);
   await waitForCanvas(page);
   await captureScreen(page, 'viewer-finished');
-  await tapStage(page);
+  await tapStage(page, 0.5, 0.45);
   await captureScreen(page, 'viewer-x-ray');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('viewer.previousStop'));

@@ -13,7 +13,12 @@ const ROUTE_PLAN = buildPlanDocument({
     buildCargoItem({ id: 'chairs', name: 'Chairs', stop: 1, qty: 2 }),
   ],
   loads: [
-    { placements: [{ itemId: 'desks', yMm: 1000 }, { itemId: 'chairs', xMm: 605, yMm: 1000 }] },
+    {
+      placements: [
+        { itemId: 'desks', yMm: 1000 },
+        { itemId: 'chairs', xMm: 605, yMm: 1000 },
+      ],
+    },
     { vehicle: buildVehicle({ id: 'van', name: 'Spare van' }), placements: [{ itemId: 'chairs' }] },
   ],
 });
@@ -24,7 +29,11 @@ const EMPTY_PLAN = buildPlanDocument({
   unplacedItems: [{ itemId: 'item-1', qty: 2, reason: 'too-large' }],
 });
 
-async function openPlan(screenPath: string, document: PlanDocument, services = createFakeServices()) {
+async function openPlan(
+  screenPath: string,
+  document: PlanDocument,
+  services = createFakeServices(),
+) {
   jest.useRealTimers();
   await (await startStore(services)).dispatch(addPlan(document, null));
   await renderApp(`/plan/${document.plan.id}/${screenPath}`, services);
@@ -32,15 +41,22 @@ async function openPlan(screenPath: string, document: PlanDocument, services = c
 
 function createProServices() {
   const purchase = JSON.stringify({ version: 1, purchaseReceipt: 'receipt' });
-  return createFakeServices({ keyValueStore: createMemoryKeyValueStore({ 'entitlement.purchase': purchase }) });
+  return createFakeServices({
+    keyValueStore: createMemoryKeyValueStore({ 'entitlement.purchase': purchase }),
+  });
 }
 
-const pressButton = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole('button', { name }));
 
 test('a screen reader steps through the timeline', async () => {
   await openPlan('viewer', ROUTE_PLAN);
-  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '1 × Desks. Step 1 of 2 · Stop 2' });
+  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    text: '1 × Desks. Step 1 of 2 · Stop 2',
+  });
 });
 
 test('axle loads follow the timeline', async () => {
@@ -85,7 +101,9 @@ test('the plan file is shared without Pro', async () => {
   const shareText = jest.spyOn(services.files, 'shareText');
   await openPlan('export', ROUTE_PLAN, services);
   await pressButton('Share plan file');
-  expect(shareText).toHaveBeenCalledWith(expect.objectContaining({ fileName: 'Tuesday route.loadplan' }));
+  expect(shareText).toHaveBeenCalledWith(
+    expect.objectContaining({ fileName: 'Tuesday route.loadplan' }),
+  );
 });
 
 test('the switch adds costs to the report', async () => {

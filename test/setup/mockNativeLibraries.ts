@@ -36,3 +36,8 @@ jest.mock('react-native-sortables', () => {
     Handle: ({ children }: PropsWithChildren) => children,
   };
 });
+// expo-router's testing library installs this mock, which lacks the hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));

@@ -18,7 +18,6 @@ export function ViewerPage({ document }: { document: PlanDocument }) {
   const params = useLocalSearchParams<{ loadIndex?: string }>();
   const [loadIndex, setLoadIndex] = useState(Number(params.loadIndex));
   const loads = getLoads(document);
-  // Returns to the result where it is the screen beneath, and opens it otherwise.
   const openResult = () => router.navigate(routes.planResult(plan.id));
 
   if (loads.length === 0) {

@@ -1,23 +1,11 @@
 import { getCurrentStep, getLoadState, type Playback } from './playback';
 import { getStepNumber } from './timeline';
 import { getStopName, type StopNames } from '../../../entities/cargo';
-import {
-  describeOrientation,
-  describePosition,
-  type LabelContext,
-  type Step,
-} from '../../../entities/plan';
-import type { Vehicle } from '../../../entities/vehicle';
+import { describePosition, type LabelContext, type Step } from '../../../entities/plan';
 
 /** "12 × Oil drums" */
 export function getStepTitle({ units, item }: Step, { formatter }: LabelContext): string {
   return `${formatter.formatNumber(units.length)} × ${item.name}`;
-}
-
-/** "3.1 m from front · left · layer 1 · Standing" */
-export function describeStepPlacement(step: Step, vehicle: Vehicle, context: LabelContext): string {
-  const orientation = describeOrientation(step.units[0], context.t);
-  return `${describePosition(step.units, vehicle, context)} · ${orientation}`;
 }
 
 /** The three lines above the timeline, and the stop that they concern. */
@@ -35,7 +23,7 @@ export function describePlayback(playback: Playback, stopNames: StopNames, conte
       stop,
       title: getStepTitle(step, context),
       subtitle: `${progress} · ${getStopName(stopNames, stop, t)}`,
-      detail: describeStepPlacement(step, timeline.load.vehicle, context),
+      detail: describePosition(step.units, timeline.load.vehicle, context),
     };
   }
 

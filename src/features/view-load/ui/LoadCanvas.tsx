@@ -1,14 +1,17 @@
 import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { PixelRatio } from 'react-native';
 
 import type { LoadScene } from '../../../entities/plan/scene/loadScene';
 import { getSceneState } from '../model/playback';
 import type { Viewer } from '../model/useViewer';
 
+/** A frame callback with a positive priority replaces the canvas's own rendering. */
+const MANUAL_RENDER_PRIORITY = 1;
+
 type Props = { scene: LoadScene; viewer: Viewer };
 
-function SceneContent({ scene, viewer }: Props) {
+function SceneRenderer({ scene, viewer }: Props) {
   const { playbackStore, cameraStore, selectedUnitIndex, isMotionReduced } = viewer;
   const invalidate = useThree((state) => state.invalidate);
 
@@ -17,24 +20,32 @@ function SceneContent({ scene, viewer }: Props) {
   useEffect(() => invalidate(), [selectedUnitIndex, invalidate]);
   useEffect(() => scene.dispose, [scene]);
 
-  useFrame(() => {
+  // The scene outlives a canvas, so it is drawn directly and never joins a canvas's own tree.
+  useFrame(({ gl }) => {
     const { pose, viewport } = cameraStore.getState();
-    scene.update(getSceneState(playbackStore.getState(), { selectedUnitIndex, isMotionReduced }), {
-      pose,
-      viewport,
-      pixelRatio: PixelRatio.get(),
-    });
-  });
+    const state = getSceneState(playbackStore.getState(), { selectedUnitIndex, isMotionReduced });
+    scene.update(state, { pose, viewport, pixelRatio: PixelRatio.get() });
+    gl.render(scene.root, scene.camera);
+  }, MANUAL_RENDER_PRIORITY);
 
-  // eslint-disable-next-line react/no-unknown-property -- `primitive` is an element of three.
-  return <primitive object={scene.root} />;
+  return null;
 }
 
 /** Draws a frame only after the playback, the camera or the selection has changed. */
 export function LoadCanvas({ scene, viewer }: Props) {
+  const [contextCount, setContextCount] = useState(0);
+  // A canvas reports a second context after losing its first. It is then replaced as a whole,
+  // because releasing the first renderer can also invalidate the restored context.
+  const canvasKey = Math.floor(contextCount / 2);
   return (
-    <Canvas flat frameloop="demand" camera={scene.camera} pointerEvents="none">
-      <SceneContent scene={scene} viewer={viewer} />
+    <Canvas
+      key={canvasKey}
+      flat
+      frameloop="demand"
+      pointerEvents="none"
+      onCreated={() => setContextCount((count) => count + 1)}
+    >
+      <SceneRenderer scene={scene} viewer={viewer} />
     </Canvas>
   );
 }

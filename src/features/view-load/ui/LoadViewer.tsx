@@ -58,7 +58,7 @@ export function LoadViewer({ load, stopNames, accessory, banner }: Props) {
         {banner}
       </Column>
       <Stage viewer={viewer} isActive={isActive} />
-      <Column style={styles.controls}>
+      <Column style={[styles.controls, viewer.selectedUnitIndex !== null && styles.covered]}>
         <StageToolbar viewer={viewer} stopNames={stopNames} />
       </Column>
       <PlaybackPanel viewer={viewer} stopNames={stopNames} onOpenSteps={openStepList} />
@@ -84,4 +84,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.page,
   },
+  // Hidden without a change of layout, which would resize the stage.
+  covered: { opacity: 0, pointerEvents: 'none' },
 });

@@ -6,6 +6,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { CanvasBoundary } from './CanvasBoundary';
 import { LoadCanvas } from './LoadCanvas';
+import type { ScreenPoint } from '../../../entities/plan/scene/camera';
 import { createLoadScene } from '../../../entities/plan/scene/loadScene';
 import { spacing, useColors } from '../../../shared/theme';
 import { Button, Column, Text } from '../../../shared/ui';
@@ -24,11 +25,17 @@ function createStageGesture({ cameraStore, toggleXRay }: Viewer) {
       const moveCamera = numberOfPointers === 1 ? orbitCamera : panCamera;
       cameraStore.update((control) => moveCamera(control, { x, y }));
     });
+  // Touches are relative to the view on every platform, which the pinch's own focal point is not.
+  const latest = { touches: [] as ScreenPoint[] };
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX: x, focalY: y }) =>
-      cameraStore.update((control) => zoomCamera(control, scaleChange, { x, y })),
-    );
+    .onTouchesMove(({ allTouches }) => (latest.touches = allTouches))
+    .onChange(({ scaleChange }) => {
+      if (latest.touches.length < 2) return;
+      const [first, second] = latest.touches;
+      const focus = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+      cameraStore.update((control) => zoomCamera(control, scaleChange, focus));
+    });
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onEnd(({ x, y }, isSuccess) => isSuccess && toggleXRay({ x, y }));
