@@ -30,15 +30,10 @@ export function SizeReadout({ size }: { size?: MeasuredSize }) {
             style={styles.tile}
           >
             <Text variant="caption" color="textSecondary" {...textProps}>
-              {name}
+              {`${name} (${lengthUnit})`}
             </Text>
             <Text variant="title" color={size ? 'text' : 'textSecondary'} isTabular {...textProps}>
               {size ? formatLengthValue(size[dimension]) : '–'}
-              {size && (
-                <Text variant="caption" color="textSecondary" {...textProps}>
-                  {` ${lengthUnit}`}
-                </Text>
-              )}
             </Text>
           </Column>
         );

@@ -12,6 +12,8 @@ const CELL_GAP_RATIO = 1.7;
 const SPACE_WIDTH_RANGE = { min: 0.55, max: 1.5 };
 /** The lines of one wrapped cell are closer together than this share of the distance of rows. */
 const MAX_WRAP_RATIO = 0.85;
+/** In text heights. Keeps a title apart from the headings of a table with tall rows. */
+const MAX_WRAP_DISTANCE = 2.2;
 const ROW_DISTANCE_QUANTILE = 0.4;
 /** The middle one of three wrapped lines is about equally near to both others. */
 const EQUAL_DISTANCE_RATIO = 1.15;
@@ -19,7 +21,7 @@ const EQUAL_DISTANCE_RATIO = 1.15;
 export type Span = { left: number; right: number };
 
 /** Words with only spaces between them. */
-export type Phrase = Span & { words: Word[] };
+type Phrase = Span & { words: Word[] };
 
 export type TextLine = { y: number; phrases: Phrase[] };
 
@@ -91,7 +93,7 @@ function estimateRowDistance(lines: TextLine[]): number {
 
 /** Joins each line of a wrapped name or heading to the other lines of its row. */
 export function groupRows(lines: TextLine[]): TextLine[][] {
-  const maxWrapDistance = MAX_WRAP_RATIO * estimateRowDistance(lines);
+  const maxWrapDistance = Math.min(MAX_WRAP_DISTANCE, MAX_WRAP_RATIO * estimateRowDistance(lines));
 
   function isContinuation(line: TextLine, neighbor: TextLine): boolean {
     // The headings never continue a row of figures.
