@@ -3,11 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, useColors } from '../theme';
+import { sizes, spacing } from '../theme';
 import { Column } from './Flex';
 import { Icon } from './Icon';
+import { SwitchMark } from './SwitchMark';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -78,7 +79,6 @@ type SwitchRowProps = ContentProps & { value: boolean; onChange: (value: boolean
 
 /** The whole row toggles the switch. */
 export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
-  const colors = useColors();
   return (
     <Touchable
       role="switch"
@@ -89,14 +89,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
       style={styles.row}
     >
       <RowContent {...props} />
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          thumbColor={colors.switchThumb}
-          trackColor={{ false: colors.outline, true: colors.accentFill }}
-          ios_backgroundColor={colors.outline}
-        />
-      </View>
+      <SwitchMark isOn={value} />
     </Touchable>
   );
 }
@@ -138,5 +131,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   value: { maxWidth: '50%' },
-  indicator: { pointerEvents: 'none' },
 });
