@@ -38,6 +38,14 @@ describe('rows whose cells may be in other columns', () => {
     ]);
   });
 
+  test.each([
+    [false, 'row:extraCells'],
+    [true, 'Crate 1200x800x650 1250kg x3'],
+  ])('accepts a corrected split row only once confirmed: %s', (isConfirmed, expected) => {
+    const corrections = new Map([[2, { texts: { weight: '1250', qty: '3' }, isConfirmed }]]);
+    expect(summarizeRows([HEADER, 'Crate,120,80,65,1,250,3'], { corrections })).toEqual([expected]);
+  });
+
   test('rejects a split row whose extra cell is empty', () => {
     const lines = [`${HEADER},Notes`, `${BOX_LINE},`, 'Crate,120,80,65,1,250,3,'];
     expect(summarizeRows(lines)).toEqual([BOX, 'row:extraCells']);

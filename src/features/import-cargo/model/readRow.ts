@@ -95,10 +95,11 @@ function readName(context: RowContext): string {
   return name;
 }
 
-/** Converts and validates one row. Saving a correction confirms a row that has a defect. */
+/** Converts and validates one row. */
 export function readRow(row: CargoRow, rules: ReadingRules, correction?: Correction): RowReading {
   const reading: RowReading = { problems: [], assumesLengthUnit: false, assumesWeightUnit: false };
-  if (row.defect && !correction) return { ...reading, problems: [{ code: row.defect }] };
+  if (row.defect && !correction?.isConfirmed)
+    return { ...reading, problems: [{ code: row.defect }] };
 
   const context = { row, rules, correction, reading };
   const name = readName(context);

@@ -25,7 +25,12 @@ export type Problem =
     };
 
 /** What the user changed in a row. `texts` replace its cells. */
-export type Correction = { texts: Partial<Record<Field, string>>; uprightOnly?: boolean };
+export type Correction = {
+  texts: Partial<Record<Field, string>>;
+  uprightOnly?: boolean;
+  /** Accepts a row that has a defect. */
+  isConfirmed?: boolean;
+};
 
 /** `chosenUnit` is the user's answer, and `assumedUnit` applies until there is one. */
 export type UnitRule<Unit> = UnitSource<Unit> & { chosenUnit?: Unit; assumedUnit: Unit };

@@ -6,9 +6,9 @@ import type { Files } from '../../../shared/services/services';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { useSingleFlight } from '../../../shared/ui';
 
-export type TableSource = 'paste' | 'csv';
+type TableSource = 'paste' | 'csv';
 
-export type SourceFailure = ReadFailure | 'emptyClipboard' | 'unreadable';
+type SourceFailure = ReadFailure | 'emptyClipboard' | 'unreadable';
 
 type SourceResult = { fileName?: string } & ({ table: string[][] } | { failure: SourceFailure });
 

@@ -80,12 +80,14 @@ export function ImportPreviewScreen({ folder, table, source, subtitle, onImporte
       <MismatchNotice preview={preview} />
       <ColumnsCard state={state} onChange={openColumnsSheet} />
       <Row gap="none" justify="space-between" isWrapping>
-        <FilterPills
-          label={t('importCargo.filter.label')}
-          options={filterOptions}
-          value={filter}
-          onChange={setChosenFilter}
-        />
+        <Column style={styles.filters}>
+          <FilterPills
+            label={t('importCargo.filter.label')}
+            options={filterOptions}
+            value={filter}
+            onChange={setChosenFilter}
+          />
+        </Column>
         <SkippedRows rows={preview.skippedRows} />
       </Row>
     </Column>
@@ -143,4 +145,7 @@ export function ImportPreviewScreen({ folder, table, source, subtitle, onImporte
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  filters: { maxWidth: '100%' },
+});

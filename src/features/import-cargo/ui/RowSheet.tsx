@@ -56,8 +56,9 @@ export function RowSheet({ row, preview, savedCorrection, onSave, isOpen, onClos
   const formatter = useFormatter();
   const [editedCorrection, setEditedCorrection] = useState<Correction>();
   const correction = editedCorrection ?? savedCorrection ?? { texts: {} };
+  const confirmedCorrection = { ...correction, isConfirmed: true };
   const { rules } = preview;
-  const { values, problems } = readRow(row, rules, correction);
+  const { values, problems } = readRow(row, rules, confirmedCorrection);
   const rowProblem = row.problems.find((problem) => !problem.field);
 
   function isShown(field: Field): boolean {
@@ -112,7 +113,7 @@ export function RowSheet({ row, preview, savedCorrection, onSave, isOpen, onClos
       hint={rowProblem && row.cells.filter(Boolean).join(' · ')}
       isOpen={isOpen}
       // Swiping the sheet away keeps what was typed, but does not confirm a row with a defect.
-      onClose={() => closeSheet(row.defect && !savedCorrection ? undefined : editedCorrection)}
+      onClose={() => closeSheet(editedCorrection)}
     >
       {rowProblem && <Banner tone="danger" message={describeProblem(rowProblem, t, formatter)} />}
       {FIELD_GROUPS.map((group) => group.filter(isShown))
@@ -133,7 +134,7 @@ export function RowSheet({ row, preview, savedCorrection, onSave, isOpen, onClos
       )}
       <Button
         label={t('importCargo.row.apply')}
-        onPress={() => closeSheet(row.defect ? correction : editedCorrection)}
+        onPress={() => closeSheet(row.defect ? confirmedCorrection : editedCorrection)}
       />
     </Sheet>
   );

@@ -8,7 +8,7 @@ export const importCargo: Catalog['importCargo'] = {
     paste: {
       title: 'Tabelle einfügen',
       message: 'Kopieren Sie die Zeilen Ihrer Packliste samt Kopfzeile und fügen Sie sie hier ein.',
-      action: 'Aus Zwischenablage einfügen',
+      action: 'Tabelle einfügen',
       subtitle: 'Aus der Zwischenablage',
     },
     csv: {
