@@ -109,7 +109,7 @@ test('acceptance 10: Recommend adds a market vehicle when two own vans are too f
 
   await expect(page.getByText('All 16 units loaded')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Our van' })).toHaveCount(2);
-  await expect(page.getByText(/^Vehicle \d of \d · Market/).first()).toBeVisible();
+  await expect(page.getByText(/^Market · /).first()).toBeVisible();
 });
 
 test('a stop dragged to the top is delivered first', async ({ page }) => {
@@ -123,5 +123,5 @@ test('a stop dragged to the top is delivered first', async ({ page }) => {
 
   await calculatePlan(page);
   await page.getByRole('radio', { name: 'After 1' }).click();
-  await expect(page.getByText('On board · 11 units')).toBeVisible();
+  await expect(page.getByText('11 units on board')).toBeVisible();
 });

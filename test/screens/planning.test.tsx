@@ -120,6 +120,20 @@ describe('Plan setup', () => {
     expect(engine.calculate.mock.calls[0][0].vehicles).toMatchObject([{ available: 1 }]);
   });
 
+  test('taps on a stepper add up while earlier ones are still being written', async () => {
+    const store = await startWithCargo();
+    await store.dispatch(saveVehicle(buildVehicle({ available: 2 })));
+    await renderSetup(store);
+    await userEvent.press(screen.getByRole('radio', { name: /^Choose vehicles/ }));
+    let finishWrite;
+    const write = new Promise<void>((resolve) => (finishWrite = resolve));
+    jest.spyOn(store.services.database, 'run').mockReturnValue(write);
+    await pressButton('Increase 18 t rigid');
+    await pressButton('Increase 18 t rigid');
+    await act(async () => finishWrite());
+    expect(getButton('Increase 18 t rigid')).toBeDisabled();
+  });
+
   test('a screen reader action moves a stop', async () => {
     await renderSetup(await startWithCargo([1, 2].map((stop) => buildCargoDraft({ stop }))));
     const action = { nativeEvent: { actionName: 'earlier' } };

@@ -30,9 +30,9 @@ export function LegWeights({ load: { vehicle }, leg }: { load: Load; leg: Leg })
   const { formatWeight, formatWeightValue } = useFormatter();
   return (
     <Column gap="md">
-      <Row accessible justify="space-between">
+      <Row accessible isWrapping gap="xs" justify="space-between">
         <Text variant="detail" color="textSecondary">
-          {t('planResult.vehicle.onBoard')} · {t('common.unitCount', { count: leg.unitCount })}
+          {t('planResult.vehicle.onBoard', { count: leg.unitCount })}
         </Text>
         <Text isTabular variant="detail" weight="semibold" align="right">
           {formatWeightValue(leg.weightKg)} / {formatWeight(vehicle.payloadKg)}

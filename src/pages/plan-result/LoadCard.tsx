@@ -31,32 +31,35 @@ function LoadHeader({ load, document }: Omit<Props, 'warnings'>) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const vehicleCount = document.vehicles.length;
-  const details = [
-    vehicleCount > 1 && t('planResult.vehicle.position', { number: index + 1, vehicleCount }),
-    t(`planResult.vehicle.origin.${vehicle.origin}`),
-    t('common.stopCount', { count: stops.length }),
-  ];
   return (
-    <Row align="flex-start" gap="md">
-      <Column isFlexible>
-        <Text variant="heading" role="heading" numberOfLines={2}>
-          {vehicle.name}
+    <Column>
+      {vehicleCount > 1 && (
+        <Text variant="caption" weight="semibold" color="accent">
+          {t('planResult.vehicle.position', { number: index + 1, vehicleCount })}
         </Text>
-        <Text variant="detail" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-      </Column>
-      <Column accessible align="flex-end" style={styles.cost}>
-        <Text variant="heading" align="right">
-          {formatMoney(vehicle.costPerTrip, document.plan.currency)}
-        </Text>
-        {vehicle.hasEstimatedCost && (
-          <Text variant="detail" color="textSecondary">
-            {t('planResult.estimate')}
+      )}
+      <Row align="flex-start" gap="md">
+        <Column isFlexible>
+          <Text variant="heading" role="heading" numberOfLines={2}>
+            {vehicle.name}
           </Text>
-        )}
-      </Column>
-    </Row>
+          <Text variant="detail" color="textSecondary">
+            {t(`planResult.vehicle.origin.${vehicle.origin}`)} ·{' '}
+            {t('common.stopCount', { count: stops.length })}
+          </Text>
+        </Column>
+        <Column accessible align="flex-end" style={styles.cost}>
+          <Text variant="heading" align="right">
+            {formatMoney(vehicle.costPerTrip, document.plan.currency)}
+          </Text>
+          {vehicle.hasEstimatedCost && (
+            <Text variant="detail" color="textSecondary">
+              {t('planResult.estimate')}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Column>
   );
 }
 

@@ -5,8 +5,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { WEIGHT_TOLERANCE_KG, type Load, type LoadState } from '../../entities/plan';
 import { clamp } from '../../shared/collections/collections';
-import { useColors, type ColorToken } from '../../shared/theme';
-import { Column, Row, Text } from '../../shared/ui';
+import { spacing, useColors, type ColorToken } from '../../shared/theme';
+import { Column, Row, Text, useIsNarrow } from '../../shared/ui';
 import { useFormatter } from '../../shared/units/FormatterContext';
 
 const DIAMETER = 34;
@@ -18,8 +18,14 @@ const FULL_SCALE_OFFSET_RATIO = 0.15;
 const DOT_RADIUS = 3.5;
 
 function Gauge(props: { label: string; value: string; color?: ColorToken; children: ReactNode }) {
+  const isNarrow = useIsNarrow();
   return (
-    <Row accessible role="img" aria-label={`${props.label} ${props.value}`} style={styles.gauge}>
+    <Row
+      accessible
+      role="img"
+      aria-label={`${props.label} ${props.value}`}
+      style={[styles.gauge, isNarrow && styles.stackedGauge]}
+    >
       <Svg
         width={DIAMETER}
         height={DIAMETER}
@@ -27,7 +33,7 @@ function Gauge(props: { label: string; value: string; color?: ColorToken; childr
       >
         {props.children}
       </Svg>
-      <Column>
+      <Column align={isNarrow ? 'center' : 'flex-start'}>
         <Text isTabular weight="semibold" color={props.color}>
           {props.value}
         </Text>
@@ -100,4 +106,7 @@ export function LoadGauges({ load }: { load: Load }) {
   );
 }
 
-const styles = StyleSheet.create({ gauge: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  gauge: { flexGrow: 1 },
+  stackedGauge: { flexDirection: 'column', gap: spacing.xs },
+});

@@ -13,7 +13,7 @@ import {
   type PlanDocument,
 } from '../../entities/plan';
 import { routes } from '../../shared/navigation/routes';
-import { Button, NameDialog, Row, useToast } from '../../shared/ui';
+import { Button, NameDialog, Row, useIsNarrow, useToast } from '../../shared/ui';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 
 /** The bottom bar: Save, which renames a plan that is already saved, and View in 3D. */
@@ -21,8 +21,10 @@ export function ResultActions({ document: { plan } }: { document: PlanDocument }
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const showToast = useToast();
+  const hasIcons = !useIsNarrow();
   const isSaved = useStoreSelector((state) => selectPlanEntry(state, plan.id)?.isSaved);
   const [dialogTitle, setDialogTitle] = useState<string | null>(null);
+  const saveIcon = isSaved ? BookmarkCheck : Bookmark;
 
   async function savePlan(name: string) {
     await dispatch(savePlanAs(plan.id, name));
@@ -33,7 +35,7 @@ export function ResultActions({ document: { plan } }: { document: PlanDocument }
     <Row isWrapping align="stretch">
       <Button
         variant="secondary"
-        icon={isSaved ? BookmarkCheck : Bookmark}
+        icon={hasIcons ? saveIcon : undefined}
         label={t(isSaved ? 'planResult.save.saved' : 'common.save')}
         onPress={() =>
           setDialogTitle(t(isSaved ? 'planResult.save.renameTitle' : 'planResult.save.title'))
@@ -41,7 +43,7 @@ export function ResultActions({ document: { plan } }: { document: PlanDocument }
         style={styles.secondary}
       />
       <Button
-        icon={Rotate3d}
+        icon={hasIcons ? Rotate3d : undefined}
         label={t('planResult.viewIn3d')}
         onPress={() => router.navigate(routes.viewer(plan.id))}
         style={styles.primary}

@@ -7,22 +7,31 @@ import type { UnloadedLine } from './resultRows';
 import { describeUnit } from '../../entities/cargo';
 import { StopBadge } from '../../entities/cargo/ui/StopBadge';
 import { describeWarning, type PlanDocument, type PlanWarning } from '../../entities/plan';
+import { sumBy } from '../../shared/collections/collections';
 import { spacing } from '../../shared/theme';
 import { Banner, Button, CardSegment, Column, Row, Section, Text } from '../../shared/ui';
 import { useFormatter } from '../../shared/units/FormatterContext';
+
+/** More short stops than this are listed by number, in one sentence. */
+const MAX_NAMED_STOP_COUNT = 5;
 
 /** The heading of the unloaded items, with the stops that are short. */
 export function UnloadedHeader(props: { document: PlanDocument; warnings: PlanWarning[] }) {
   const { document, warnings } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const shortStops = warnings
-    .filter(({ type }) => type === 'short-stop')
-    .map((warning) => describeWarning(warning, document, { t, formatter }));
+  const shortStops = warnings.filter((warning) => warning.type === 'short-stop');
+  const message =
+    shortStops.length <= MAX_NAMED_STOP_COUNT
+      ? shortStops.map((warning) => describeWarning(warning, document, { t, formatter })).join('\n')
+      : t('planResult.unloaded.shortStops', {
+          stops: shortStops.map(({ stop }) => stop).join(', '),
+          unitCount: sumBy(shortStops, ({ unitCount }) => unitCount),
+        });
   const isEmpty = document.vehicles.length === 0;
   return (
     <Section title={t(isEmpty ? 'planResult.unloaded.nothingTitle' : 'planResult.unloaded.title')}>
-      <Banner tone="danger" message={shortStops.join('\n')} />
+      <Banner tone="danger" message={message} />
     </Section>
   );
 }

@@ -59,6 +59,11 @@ export function PlanSetupPage({ folder }: { folder: Folder }) {
           message={t(`planSetup.failed.${failureCause}.message`)}
         />
       )}
+      {!check.blocker && check.unfitItems.length > 0 && (
+        <Text variant="caption" weight="semibold" color="warning" align="center">
+          {t('planSetup.unfit.leftOut', { count: check.unfitItems.length })}
+        </Text>
+      )}
       {check.blocker ? (
         <Text variant="caption" color="textSecondary" align="center" aria-live="polite">
           {t(`planSetup.blocker.${check.blocker}`)}

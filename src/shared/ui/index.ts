@@ -34,6 +34,7 @@ export * from './ToastProvider';
 export * from './tones';
 export * from './Touchable';
 export * from './useBackHandler';
+export * from './useIsNarrow';
 export * from './useSheetTarget';
 export * from './useSingleFlight';
 export * from './useUnsavedChangesGuard';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Truck from 'lucide-react-native/icons/truck';
-import type { ReactNode } from 'react';
+import { startTransition, useOptimistic, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -74,10 +74,16 @@ export function VehicleChoiceSection({ folderId }: { folderId: string }) {
   const styles = useStyles();
   const dispatch = useStoreDispatch();
   const guardWrite = useWriteGuard();
-  const choice = useStoreSelector((state) => selectVehicleChoice(state, folderId));
+  const storedChoice = useStoreSelector((state) => selectVehicleChoice(state, folderId));
+  // A tap on a stepper builds on the previous one, even if that is still being written.
+  const [choice, setOptimisticChoice] = useOptimistic(storedChoice);
 
   function changeChoice(changes: Partial<VehicleChoice>) {
-    void guardWrite(dispatch(saveVehicleChoice(folderId, { ...choice, ...changes })));
+    const changedChoice = { ...choice, ...changes };
+    startTransition(async () => {
+      setOptimisticChoice(changedChoice);
+      await guardWrite(dispatch(saveVehicleChoice(folderId, changedChoice)));
+    });
   }
 
   const modeProps = { selectedMode: choice.mode, onSelect: (mode: Mode) => changeChoice({ mode }) };

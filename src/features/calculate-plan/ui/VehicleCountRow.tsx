@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { selectSettings } from '../../../entities/settings';
 import type { Vehicle } from '../../../entities/vehicle';
 import { VehiclePicture } from '../../../entities/vehicle/ui/VehiclePicture';
 import { spacing } from '../../../shared/theme';
-import { Column, Row, Stepper, Text } from '../../../shared/ui';
+import { Column, Row, Stepper, Text, useIsNarrow } from '../../../shared/ui';
 import { useFormatter } from '../../../shared/units/FormatterContext';
 import { useStoreSelector } from '../../../store/hooks';
+
+/** With less room than this, the stepper wraps below the description. */
+const MIN_DESCRIPTION_WIDTH = 110;
 
 type Props = {
   vehicle: Vehicle;
@@ -21,11 +24,13 @@ export function VehicleCountRow({ vehicle, source, count, onChange }: Props) {
   const { t } = useTranslation();
   const { formatDistance, formatMoney, formatWeight } = useFormatter();
   const { currency } = useStoreSelector(selectSettings);
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const cost = formatMoney(vehicle.costPerTrip, currency);
   return (
     <Row isWrapping justify="flex-end" style={styles.row}>
-      <Row style={styles.description}>
-        <VehiclePicture vehicle={vehicle} width={56} height={36} />
+      <Row style={{ flexGrow: 1, flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }}>
+        {!isNarrow && <VehiclePicture vehicle={vehicle} width={56} height={36} />}
         <Column isFlexible>
           <Text variant="detail" weight="semibold" numberOfLines={2}>
             {vehicle.name}
@@ -51,5 +56,4 @@ export function VehicleCountRow({ vehicle, source, count, onChange }: Props) {
 
 const styles = StyleSheet.create({
   row: { padding: spacing.md },
-  description: { flexGrow: 1, flexBasis: 170 },
 });

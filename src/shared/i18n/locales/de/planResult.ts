@@ -24,10 +24,11 @@ export const planResult: Catalog['planResult'] = {
   unloaded: {
     title: 'Nicht geladen',
     nothingTitle: 'Nichts konnte geladen werden',
+    shortStops: 'Für die Stopps {{stops}} fehlen zusammen {{unitCount, number}} Packstücke.',
     showAll: 'Alle {{itemCount, number}} Positionen zeigen',
     hint: 'Erlauben Sie mehr oder größere Fahrzeuge und berechnen Sie neu, oder nehmen Sie dies in die nächste Ladung.',
     changeVehicles: 'Fahrzeuge ändern',
-    copyAndReplan: 'In neuem Ordner neu planen',
+    copyAndReplan: 'Als Kopie neu planen',
   },
   vehicle: {
     position: 'Fahrzeug {{number}} von {{vehicleCount}}',
@@ -37,7 +38,8 @@ export const planResult: Catalog['planResult'] = {
     },
     open3d: '{{name}} in 3D ansehen',
     legs: 'Abschnitt der Tour',
-    onBoard: 'An Bord',
+    onBoard_one: '{{count, number}} Packstück',
+    onBoard_other: '{{count, number}} Packstücke',
     estimatedAxles: 'Die Achswerte sind geschätzt. Bestätigen Sie sie im Fuhrpark.',
     peakAxle: 'Höchste Achslast: {{axle}}, {{percent}} {{leg}}.',
   },

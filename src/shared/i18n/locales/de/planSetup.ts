@@ -87,6 +87,8 @@ export const planSetup: Catalog['planSetup'] = {
     someMessage:
       'Prüfen Sie die Angaben oder wählen Sie ein größeres Fahrzeug. Sie können auch jetzt nur den Rest planen.',
     allMessage: 'Prüfen Sie die Angaben oder wählen Sie ein größeres Fahrzeug.',
+    leftOut_one: '{{count, number}} Position wird nicht geladen.',
+    leftOut_other: '{{count, number}} Positionen werden nicht geladen.',
     more_one: 'Und {{count, number}} weitere Position',
     more_other: 'Und {{count, number}} weitere Positionen',
   },

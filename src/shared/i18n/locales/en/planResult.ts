@@ -22,10 +22,11 @@ export const planResult = {
   unloaded: {
     title: 'Not loaded',
     nothingTitle: 'Nothing could be loaded',
+    shortStops: 'Stops {{stops}} are {{unitCount, number}} units short in all.',
     showAll: 'Show all {{itemCount, number}} items',
     hint: 'Allow more or larger vehicles and calculate again, or send these with the next load.',
     changeVehicles: 'Change vehicles',
-    copyAndReplan: 'Plan again in a new folder',
+    copyAndReplan: 'Plan again as a copy',
   },
   vehicle: {
     position: 'Vehicle {{number}} of {{vehicleCount}}',
@@ -35,7 +36,8 @@ export const planResult = {
     },
     open3d: 'View {{name}} in 3D',
     legs: 'Leg of the route',
-    onBoard: 'On board',
+    onBoard_one: '{{count, number}} unit on board',
+    onBoard_other: '{{count, number}} units on board',
     estimatedAxles: 'Axle figures are estimates. Confirm them under Fleet.',
     peakAxle: 'Highest axle load: {{axle}}, {{percent}} {{leg}}.',
   },

@@ -85,6 +85,8 @@ export const planSetup = {
     someMessage:
       'Check the figures or choose a larger vehicle. You can also calculate now and load the rest.',
     allMessage: 'Check the figures or choose a larger vehicle.',
+    leftOut_one: '{{count, number}} item will be left out.',
+    leftOut_other: '{{count, number}} items will be left out.',
     more_one: 'And {{count, number}} more item',
     more_other: 'And {{count, number}} more items',
   },

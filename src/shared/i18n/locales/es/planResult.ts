@@ -24,10 +24,11 @@ export const planResult: Catalog['planResult'] = {
   unloaded: {
     title: 'Sin cargar',
     nothingTitle: 'No se pudo cargar nada',
+    shortStops: 'A las paradas {{stops}} les faltan {{unitCount, number}} bultos en total.',
     showAll: 'Mostrar los {{itemCount, number}} artículos',
     hint: 'Permite más vehículos o más grandes y recalcula, o envía esto en la próxima carga.',
     changeVehicles: 'Cambiar vehículos',
-    copyAndReplan: 'Replanificar en una carpeta nueva',
+    copyAndReplan: 'Replanificar una copia',
   },
   vehicle: {
     position: 'Vehículo {{number}} de {{vehicleCount}}',
@@ -37,7 +38,8 @@ export const planResult: Catalog['planResult'] = {
     },
     open3d: 'Ver {{name}} en 3D',
     legs: 'Tramo de la ruta',
-    onBoard: 'A bordo',
+    onBoard_one: '{{count, number}} bulto a bordo',
+    onBoard_other: '{{count, number}} bultos a bordo',
     estimatedAxles: 'Los datos de los ejes son estimados. Confírmalos en Flota.',
     peakAxle: 'Mayor carga por eje: {{axle}}, {{percent}} {{leg}}.',
   },

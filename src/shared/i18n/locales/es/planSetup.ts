@@ -86,6 +86,8 @@ export const planSetup: Catalog['planSetup'] = {
     someMessage:
       'Revisa los datos o elige un vehículo mayor. También puedes calcular ya y cargar el resto.',
     allMessage: 'Revisa los datos o elige un vehículo mayor.',
+    leftOut_one: '{{count, number}} artículo se quedará fuera.',
+    leftOut_other: '{{count, number}} artículos se quedarán fuera.',
     more_one: 'Y {{count, number}} artículo más',
     more_other: 'Y {{count, number}} artículos más',
   },
