@@ -11,6 +11,7 @@ import { fakePackingEngine } from '../fakes/fakePackingEngine';
 import { startStore } from '../startStore';
 
 const LONG_RUN_TIMEOUT_MS = 120_000;
+const TWO_STOPS = [1, 2].map((stop) => buildCargoDraft({ stop }));
 
 const folder = buildFolder({ stopNames: { 1: 'Harbor', 2: 'Depot' } });
 
@@ -52,6 +53,20 @@ async function startEndlessCalculation() {
   await pressButton('Calculate');
   await screen.findByText('40%');
   return engine;
+}
+
+/** Holds back all writes until the returned function is called. */
+function suspendWrites({ services }) {
+  let finishWrite;
+  const write = new Promise((resolve) => (finishWrite = resolve));
+  jest.spyOn(services.database, 'run').mockReturnValue(write);
+  jest.spyOn(services.database, 'transact').mockReturnValue(write);
+  return () => act(async () => finishWrite());
+}
+
+function deliverDepotEarlier() {
+  const action = { nativeEvent: { actionName: 'earlier' } };
+  return act(async () => fireEvent(getButton(/^2\. Depot/), 'accessibilityAction', action));
 }
 
 describe('Plan setup', () => {
@@ -125,20 +140,52 @@ describe('Plan setup', () => {
     await store.dispatch(saveVehicle(buildVehicle({ available: 2 })));
     await renderSetup(store);
     await userEvent.press(screen.getByRole('radio', { name: /^Choose vehicles/ }));
-    let finishWrite;
-    const write = new Promise<void>((resolve) => (finishWrite = resolve));
-    jest.spyOn(store.services.database, 'run').mockReturnValue(write);
+    const finishWrites = suspendWrites(store);
     await pressButton('Increase 18 t rigid');
     await pressButton('Increase 18 t rigid');
-    await act(async () => finishWrite());
+    await finishWrites();
     expect(getButton('Increase 18 t rigid')).toBeDisabled();
   });
 
-  test('a screen reader action moves a stop', async () => {
-    await renderSetup(await startWithCargo([1, 2].map((stop) => buildCargoDraft({ stop }))));
-    const action = { nativeEvent: { actionName: 'earlier' } };
-    await act(async () => fireEvent(getButton(/^2\. Depot/), 'accessibilityAction', action));
-    expect(await screen.findByRole('button', { name: /^1\. Depot/ })).toBeOnTheScreen();
+  test('Calculate uses a category that is still being written', async () => {
+    const engine = createEndlessEngine();
+    const store = await startWithCargo(undefined, engine);
+    await renderSetup(store);
+    const finishWrites = suspendWrites(store);
+    await userEvent.press(screen.getByRole('radio', { name: 'Containers' }));
+    await pressButton('Calculate');
+    await finishWrites();
+    expect(engine.calculate.mock.calls[0][0].vehicles[0].kind).toBe('container');
+  });
+
+  test('Calculate uses a stop order that is still being written', async () => {
+    const engine = createEndlessEngine();
+    const store = await startWithCargo(TWO_STOPS, engine);
+    await renderSetup(store);
+    const finishWrites = suspendWrites(store);
+    await deliverDepotEarlier();
+    await pressButton('Calculate');
+    await finishWrites();
+    expect(engine.calculate.mock.calls[0][0].items).toMatchObject([{ stop: 2 }, { stop: 1 }]);
+  });
+
+  test('a stop moved by a screen reader action is stored with its name', async () => {
+    const store = await startWithCargo(TWO_STOPS);
+    await renderSetup(store);
+    await deliverDepotEarlier();
+    expect((await startStore(store.services)).getState().cargo).toMatchObject({
+      folders: [{ stopNames: { 1: 'Depot', 2: 'Harbor' } }],
+      items: [{ stop: 2 }, { stop: 1 }],
+    });
+  });
+
+  test('a move that cannot be stored is reported and undone', async () => {
+    const store = await startWithCargo(TWO_STOPS);
+    await renderSetup(store);
+    jest.spyOn(store.services.database, 'transact').mockRejectedValue(new Error('disk full'));
+    await deliverDepotEarlier();
+    await pressButton('OK');
+    expect(getButton(/^2\. Depot/)).toBeOnTheScreen();
   });
 });
 

@@ -8,23 +8,29 @@ import { SingleStopSection } from './SingleStopSection';
 import { groupCargoByStop, type Folder } from '../../entities/cargo';
 import { checkPlanInput } from '../../features/calculate-plan/model/checkPlanInput';
 import { useCalculation } from '../../features/calculate-plan/model/useCalculation';
-import { usePlanInput } from '../../features/calculate-plan/model/usePlanInput';
+import { useVehicleChoice } from '../../features/calculate-plan/model/useVehicleChoice';
 import { CalculationProgress } from '../../features/calculate-plan/ui/CalculationProgress';
 import { InputProblems } from '../../features/calculate-plan/ui/InputProblems';
 import { TrialNotice } from '../../features/calculate-plan/ui/TrialNotice';
 import { VehicleChoiceSection } from '../../features/calculate-plan/ui/VehicleChoiceSection';
+import { useStopOrder } from '../../features/order-stops/model/useStopOrder';
 import { StopOrderSection } from '../../features/order-stops/ui/StopOrderSection';
 import { routes } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme';
 import { Banner, Button, EmptyState, Screen, screenStyles, Text } from '../../shared/ui';
 import { useProGate } from '../../widgets/pro-gate/useProGate';
 
-export function PlanSetupPage({ folder }: { folder: Folder }) {
+export function PlanSetupPage(props: { folder: Folder }) {
   const { t } = useTranslation();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const input = usePlanInput(folder);
+  const { folder, items, moveStop } = useStopOrder(props.folder);
+  const { choice, allowedVehicles, changeChoice } = useVehicleChoice(folder.id);
+  const input = useMemo(
+    () => ({ folder, items, mode: choice.mode, category: choice.category, allowedVehicles }),
+    [folder, items, choice, allowedVehicles],
+  );
   const check = useMemo(() => checkPlanInput(input), [input]);
-  const stops = useMemo(() => groupCargoByStop(input.items), [input.items]);
+  const stops = useMemo(() => groupCargoByStop(items), [items]);
   const { startCalculation, cancelCalculation, isCalculating, progressRatio, failureCause } =
     useCalculation(input, {
       onFinished: (planId) => router.navigate(routes.planResult(planId)),
@@ -88,10 +94,15 @@ export function PlanSetupPage({ folder }: { folder: Folder }) {
         aria-hidden={isCalculating}
         contentContainerStyle={[screenStyles.listContent, styles.content]}
       >
-        <VehicleChoiceSection folderId={folder.id} />
+        <VehicleChoiceSection choice={choice} onChange={changeChoice} />
         <InputProblems input={input} check={check} />
         {stops.length > 1 ? (
-          <StopOrderSection folder={folder} stops={stops} scrollViewRef={scrollViewRef} />
+          <StopOrderSection
+            stopNames={folder.stopNames}
+            stops={stops}
+            scrollViewRef={scrollViewRef}
+            onMove={moveStop}
+          />
         ) : (
           <SingleStopSection totals={stops[0]} />
         )}

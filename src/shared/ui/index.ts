@@ -35,6 +35,7 @@ export * from './tones';
 export * from './Touchable';
 export * from './useBackHandler';
 export * from './useIsNarrow';
+export * from './useOptimisticWrite';
 export * from './useSheetTarget';
 export * from './useSingleFlight';
 export * from './useUnsavedChangesGuard';

@@ -5,7 +5,7 @@ import { MAX_PLAN_UNIT_COUNT } from '../../../entities/plan';
 import { sumBy } from '../../../shared/collections/collections';
 
 /** An item of which no allowed vehicle can carry a single unit. */
-export type UnfitItem = { item: CargoItem; reason: 'too-large' | 'too-heavy' };
+type UnfitItem = { item: CargoItem; reason: 'too-large' | 'too-heavy' };
 
 export type InputCheck = {
   /** Why the input cannot be calculated; null when it can. */

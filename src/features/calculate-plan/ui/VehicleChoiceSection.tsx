@@ -1,17 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Truck from 'lucide-react-native/icons/truck';
-import { startTransition, useOptimistic, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { VehicleCountList } from './VehicleCountList';
-import {
-  saveVehicleChoice,
-  selectVehicleChoice,
-  VEHICLE_CATEGORIES,
-  type VehicleChoice,
-} from '../../../entities/vehicle';
+import { VEHICLE_CATEGORIES, type VehicleChoice } from '../../../entities/vehicle';
 import { defineStyles, spacing } from '../../../shared/theme';
 import {
   Column,
@@ -22,9 +17,7 @@ import {
   Text,
   Touchable,
   useCardStyles,
-  useWriteGuard,
 } from '../../../shared/ui';
-import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
 
 type Mode = VehicleChoice['mode'];
 
@@ -68,25 +61,13 @@ function ModeCard({ mode, selectedMode, onSelect, children }: ModeCardProps) {
   );
 }
 
-/** Recommend with its category, or vehicles with counts. Each change is stored with the folder. */
-export function VehicleChoiceSection({ folderId }: { folderId: string }) {
+type Props = { choice: VehicleChoice; onChange: (changes: Partial<VehicleChoice>) => void };
+
+/** Recommend with its category, or vehicles with counts. */
+export function VehicleChoiceSection({ choice, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useStoreDispatch();
-  const guardWrite = useWriteGuard();
-  const storedChoice = useStoreSelector((state) => selectVehicleChoice(state, folderId));
-  // A tap on a stepper builds on the previous one, even if that is still being written.
-  const [choice, setOptimisticChoice] = useOptimistic(storedChoice);
-
-  function changeChoice(changes: Partial<VehicleChoice>) {
-    const changedChoice = { ...choice, ...changes };
-    startTransition(async () => {
-      setOptimisticChoice(changedChoice);
-      await guardWrite(dispatch(saveVehicleChoice(folderId, changedChoice)));
-    });
-  }
-
-  const modeProps = { selectedMode: choice.mode, onSelect: (mode: Mode) => changeChoice({ mode }) };
+  const modeProps = { selectedMode: choice.mode, onSelect: (mode: Mode) => onChange({ mode }) };
   return (
     <Section title={t('planSetup.vehicles.title')}>
       <ModeCard mode="recommend" {...modeProps}>
@@ -98,12 +79,12 @@ export function VehicleChoiceSection({ folderId }: { folderId: string }) {
               label: t(`planSetup.category.${category}`),
             }))}
             value={choice.category}
-            onChange={(category) => changeChoice({ category })}
+            onChange={(category) => onChange({ category })}
           />
         </View>
       </ModeCard>
       <ModeCard mode="selected" {...modeProps}>
-        <VehicleCountList choice={choice} onChange={changeChoice} />
+        <VehicleCountList choice={choice} onChange={onChange} />
       </ModeCard>
     </Section>
   );

@@ -11,11 +11,14 @@ import Sortable from 'react-native-sortables';
 
 import { StopRow } from './StopRow';
 import { ZoneStrip } from './ZoneStrip';
-import { getStopName, type CargoItem, type Folder, type StopCargo } from '../../../entities/cargo';
+import {
+  getStopName,
+  type CargoItem,
+  type StopCargo,
+  type StopNames,
+} from '../../../entities/cargo';
 import { spacing } from '../../../shared/theme';
-import { MenuSheet, Section, Text, useCardStyles, useWriteGuard } from '../../../shared/ui';
-import { useStoreDispatch } from '../../../store/hooks';
-import { moveStop } from '../model/moveStop';
+import { MenuSheet, Section, Text, useCardStyles } from '../../../shared/ui';
 import { listStopMoves } from '../model/stopMoves';
 
 const MOVE_ICONS = {
@@ -29,26 +32,22 @@ const MOVE_ICONS = {
 const getStopKey = (stopCargo: StopCargo<CargoItem>) => stopCargo.items[0].id;
 
 type Props = {
-  folder: Folder;
+  stopNames: StopNames;
   /** At least two, in delivery order. */
   stops: StopCargo<CargoItem>[];
   /** Scrolls when a stop is dragged to its edge. */
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
+  onMove: (fromIndex: number, toIndex: number) => void;
 };
 
-export function StopOrderSection({ folder, stops, scrollViewRef }: Props) {
+export function StopOrderSection({ stopNames, stops, scrollViewRef, onMove }: Props) {
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
-  const dispatch = useStoreDispatch();
-  const guardWrite = useWriteGuard();
   const [menu, setMenu] = useState({ isOpen: false, index: 0, title: '' });
-  // The grid keeps a dropped order by itself, so a failed write remounts it in the stored order.
-  const [failedMoveCount, setFailedMoveCount] = useState(0);
-  const getName = (stop: number) => getStopName(folder.stopNames, stop, t);
+  const getName = (stop: number) => getStopName(stopNames, stop, t);
 
-  async function saveMove(fromIndex: number, toIndex: number) {
-    const isSaved = await guardWrite(dispatch(moveStop(folder.id, fromIndex, toIndex)));
-    if (!isSaved) return setFailedMoveCount((count) => count + 1);
+  function moveStop(fromIndex: number, toIndex: number) {
+    onMove(fromIndex, toIndex);
     AccessibilityInfo.announceForAccessibility(
       t('planSetup.stops.moved', { stop: stops[toIndex].stop }),
     );
@@ -65,7 +64,6 @@ export function StopOrderSection({ folder, stops, scrollViewRef }: Props) {
     >
       <View style={[cardStyles.card, styles.timeline]}>
         <Sortable.Grid
-          key={failedMoveCount}
           customHandle
           data={stops}
           keyExtractor={getStopKey}
@@ -78,7 +76,7 @@ export function StopOrderSection({ folder, stops, scrollViewRef }: Props) {
           enableActiveItemSnap={false}
           itemEntering={null}
           itemExiting={null}
-          onDragEnd={({ fromIndex, toIndex }) => void saveMove(fromIndex, toIndex)}
+          onDragEnd={({ fromIndex, toIndex }) => moveStop(fromIndex, toIndex)}
           renderItem={({ item, index }) => (
             <StopRow
               stopCargo={item}
@@ -86,7 +84,7 @@ export function StopOrderSection({ folder, stops, scrollViewRef }: Props) {
               index={index}
               stopCount={stops.length}
               onPress={() => setMenu({ isOpen: true, index, title: getName(item.stop) })}
-              onMove={(toIndex) => void saveMove(index, toIndex)}
+              onMove={(toIndex) => moveStop(index, toIndex)}
             />
           )}
         />
@@ -99,7 +97,7 @@ export function StopOrderSection({ folder, stops, scrollViewRef }: Props) {
         actions={listStopMoves(menu.index, stops.length).map(({ name, toIndex }) => ({
           icon: MOVE_ICONS[name],
           title: t(`planSetup.stops.move.${name}`),
-          onPress: () => void saveMove(menu.index, toIndex),
+          onPress: () => moveStop(menu.index, toIndex),
         }))}
       />
     </Section>
