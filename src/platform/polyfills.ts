@@ -8,3 +8,13 @@ Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configura
 
 // The CommonJS build of three calls this on import.
 process.emitWarning ??= () => undefined;
+
+// three's renderer constructs one, and Hermes has none. The callbacks only forget objects that
+// were never disposed, and scenes dispose theirs, so a registry that never calls back is enough.
+globalThis.FinalizationRegistry ??= class {
+  readonly [Symbol.toStringTag] = 'FinalizationRegistry';
+  register() {}
+  unregister() {
+    return false;
+  }
+};
