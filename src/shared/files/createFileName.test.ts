@@ -11,3 +11,7 @@ test('a name with path separators stays one file name', () => {
 test('a name without usable characters gets the name of the app', () => {
   expect(createFileName('???', 'pdf')).toBe('Stowline.pdf');
 });
+
+test('drops the characters that Android rejects in a file URI', () => {
+  expect(createFileName('Tour [Nord] ^2', 'pdf')).toBe('Tour Nord 2.pdf');
+});
