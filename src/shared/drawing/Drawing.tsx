@@ -16,7 +16,14 @@ export const Drawing = memo(function Drawing(props: { shapes: Shape[]; height: n
   return (
     <View
       aria-hidden
-      style={{ width: '100%', maxWidth: width, aspectRatio: ASPECT_RATIO, alignSelf: 'center' }}
+      style={{
+        width: '100%',
+        maxWidth: width,
+        // Yoga derives the height from the width before maxWidth applies.
+        maxHeight: height,
+        aspectRatio: ASPECT_RATIO,
+        alignSelf: 'center',
+      }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         {shapes.map(({ fill = 'none', fillOpacity, stroke, strokeWidth }, index) => (

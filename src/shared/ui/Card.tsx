@@ -47,15 +47,18 @@ export function SummaryCard({ children }: { children: ReactNode }) {
   const gradientId = useId();
   return (
     <View style={[styles.summary, styles.content]}>
-      <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" aria-hidden>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-            <Stop offset="0" stopColor={palettes.dark.surfaceSubtle} />
-            <Stop offset="1" stopColor={palettes.dark.background} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      {/* Yoga resolves the percent size of an absolute child without the padding. */}
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+              <Stop offset="0" stopColor={palettes.dark.surfaceSubtle} />
+              <Stop offset="1" stopColor={palettes.dark.background} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
       <ThemeScope scheme="dark">{children}</ThemeScope>
     </View>
   );
