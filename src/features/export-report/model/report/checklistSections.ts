@@ -11,6 +11,7 @@ import {
 import { renderTable, type Column } from './table';
 import { getStopName } from '../../../../entities/cargo';
 import {
+  describeExtent,
   describeOrientation,
   describePosition,
   getUnloadingLines,
@@ -31,7 +32,11 @@ const TICK_COLUMN: Column<Line> = {
   renderCell: () => markup`<span class="tick"></span>`,
 };
 
-function createLineColumns({ vehicle }: Load, context: ReportContext): Column<Line>[] {
+function createLineColumns(
+  { vehicle }: Load,
+  describeUnits: typeof describePosition,
+  context: ReportContext,
+): Column<Line>[] {
   const { t, formatter } = context;
   return [
     {
@@ -43,12 +48,12 @@ function createLineColumns({ vehicle }: Load, context: ReportContext): Column<Li
     {
       title: t('report.item'),
       kind: 'name',
+      widthPercent: 32,
       renderCell: ({ item, units }) => renderItemName(item, context, units[0].color),
     },
     {
       title: t('report.position'),
-      widthPercent: 34,
-      renderCell: ({ units }) => describePosition(units, vehicle, context),
+      renderCell: ({ units }) => describeUnits(units, vehicle, context),
     },
   ];
 }
@@ -88,7 +93,7 @@ export async function renderManifestSection(load: Load, context: ReportContext):
       widthPercent: 6,
       renderCell: (step) => formatter.formatNumber(step.index + 1),
     },
-    ...createLineColumns(load, context),
+    ...createLineColumns(load, describePosition, context),
     {
       title: t('report.orientation'),
       widthPercent: 18,
@@ -107,7 +112,7 @@ export async function renderManifestSection(load: Load, context: ReportContext):
 }
 
 export async function renderUnloadingSection(load: Load, context: ReportContext): Promise<Html> {
-  const columns = [...createLineColumns(load, context), TICK_COLUMN];
+  const columns = [...createLineColumns(load, describeExtent, context), TICK_COLUMN];
   const stops = await renderEach(load.stops, async (loadStop) => {
     const lines = getUnloadingLines(loadStop);
     const table = await renderTable(lines, columns);
