@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getLoads, type PlanDocument } from '../../../entities/plan';
 import { LoadPicture } from '../../../entities/plan/ui/LoadPicture';
@@ -15,13 +15,16 @@ import { Column, Row, Text } from '../../../shared/ui';
 
 const PICTURE_HEIGHT = 88;
 const MAX_LINE_COUNT = 3;
+/** In a lower window, the preview would push the plan file out of sight. */
+const MIN_WINDOW_HEIGHT = 700;
 
 /** The top of a sheet of paper that suggests the report's first page. */
 export function ReportPreview({ document }: { document: PlanDocument }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const window = useWindowDimensions();
   const load = getLoads(document).at(0);
-  if (!load) return null;
+  if (!load || window.height < MIN_WINDOW_HEIGHT) return null;
   return (
     <View aria-hidden style={styles.backdrop}>
       <ThemeScope scheme="light">

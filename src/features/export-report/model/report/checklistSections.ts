@@ -5,6 +5,7 @@ import {
   getLoadName,
   renderHeader,
   renderItemName,
+  renderPhrases,
   renderPicture,
   renderStopBadge,
 } from './reportParts';
@@ -48,12 +49,12 @@ function createLineColumns(
     {
       title: t('report.item'),
       kind: 'name',
-      widthPercent: 32,
+      widthPercent: 29,
       renderCell: ({ item, units }) => renderItemName(item, context, units[0].color),
     },
     {
       title: t('report.position'),
-      renderCell: ({ units }) => describeUnits(units, vehicle, context),
+      renderCell: ({ units }) => renderPhrases(describeUnits(units, vehicle, context)),
     },
   ];
 }

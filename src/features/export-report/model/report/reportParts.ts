@@ -46,9 +46,16 @@ export function renderWarning(
   return markup`<p class="alert ${severity}">${SEVERITY_SYMBOLS[severity]} ${subject && `${subject}: `}${text}</p>`;
 }
 
-/** "2 · 18 t rigid", or only the name in a plan with one vehicle. */
-export function getLoadName({ index, vehicle }: Load, { document }: ReportContext): string {
-  return document.vehicles.length > 1 ? `${index + 1} · ${vehicle.name}` : vehicle.name;
+/** "Vehicle 2 · 18 t rigid", or only the name in a plan with one vehicle. */
+export function getLoadName({ index, vehicle }: Load, { t, document }: ReportContext): string {
+  if (document.vehicles.length === 1) return vehicle.name;
+  return `${t('report.vehicle')} ${index + 1} · ${vehicle.name}`;
+}
+
+/** Text of the form "a · b · c", which wraps only between its parts. */
+export function renderPhrases(text: string): Html {
+  const [first, ...others] = text.split(' · ');
+  return markup`${first}${others.map((phrase) => markup` · <span class="nowrap">${phrase}</span>`)}`;
 }
 
 export function renderItemName(

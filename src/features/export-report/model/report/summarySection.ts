@@ -178,7 +178,7 @@ export async function renderSummarySection(context: ReportContext): Promise<Html
       loads.length > 0 &&
       markup`${rowCount <= MAX_ROW_COUNT_WITH_COVER && renderPicture(COVER_PICTURE_KEY, 'cover', context)}
         <h3>${t('report.vehicles')}</h3>${await renderVehicleTable(loads, context)}
-        <h3>${totals.title}</h3>${totals.table}`
+        <div class="unbroken"><h3>${totals.title}</h3>${totals.table}</div>`
     }
     ${
       plan.unplacedItems.length > 0 &&

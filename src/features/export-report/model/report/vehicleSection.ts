@@ -5,6 +5,7 @@ import {
   getLoadName,
   GRAVITY_SYMBOL,
   renderHeader,
+  renderPhrases,
   renderPicture,
   renderWarning,
   SEVERITY_SYMBOLS,
@@ -79,7 +80,7 @@ function renderGauges(load: Load, context: ReportContext): Html {
     ${renderGauge(load.weightFill, t('report.weightFill'), weight, context)}
     <div class="row">
       <svg width="42" height="42" viewBox="-11 -11 22 22">${GRAVITY_SYMBOL}</svg>
-      <p>${t('report.centerOfGravity')}<br><span class="muted">${centerOfGravity.join(' · ')}</span></p>
+      <p>${t('report.centerOfGravity')}<br><span class="muted">${renderPhrases(centerOfGravity.join(' · '))}</span></p>
     </div>
   </div>`;
 }
@@ -140,7 +141,7 @@ export async function renderVehicleSection(
   ];
   return markup`<section class="page">
     ${renderHeader(
-      t('report.vehicle'),
+      t('report.overview'),
       document.plan.name,
       markup`<h2>${getLoadName(load, context)}</h2><p class="muted">${facts.join(' · ')}</p>`,
     )}

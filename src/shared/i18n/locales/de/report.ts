@@ -29,6 +29,7 @@ export const report: Catalog['report'] = {
     },
   },
   title: 'Ladeplan',
+  overview: 'Übersicht',
   vehicle: 'Fahrzeug',
   vehicles: 'Fahrzeuge',
   stop: 'Stopp',

@@ -25,6 +25,7 @@ export const report = {
     },
   },
   title: 'Load plan',
+  overview: 'Overview',
   vehicle: 'Vehicle',
   vehicles: 'Vehicles',
   stop: 'Stop',

@@ -28,6 +28,7 @@ export const report: Catalog['report'] = {
     },
   },
   title: 'Plan de carga',
+  overview: 'Resumen',
   vehicle: 'Vehículo',
   vehicles: 'Vehículos',
   stop: 'Parada',
