@@ -35,7 +35,7 @@ export function getPartColor({ material }: VehiclePart, colors: Colors): string 
     tire: shadeColor(colors.vehicleTire, 0.2),
     hub: shadeColor(colors.vehicleChassis, 0.35),
     chassis: shadeColor(colors.vehicleChassis, -0.3),
-    deck: colors.vehicleBody,
+    deck: shadeColor(colors.vehicleBody, -0.14),
     frame: shadeColor(colors.vehicleChassis, 0.15),
     door: colors.accentFill,
   }[material];

@@ -56,6 +56,7 @@ export function renderStyles({ width, height }: PageSize): Html {
     td.number { white-space: nowrap; }
 
     .badge { display: inline-block; flex: none; width: 20px; height: 20px; border-radius: 10px; font-size: 11px; font-weight: bold; line-height: 20px; text-align: center; }
+    td .badge { width: 16px; height: 16px; margin: -2px 0; font-size: 9px; line-height: 16px; }
     .swatch { display: inline-block; width: 8px; height: 8px; margin-right: 5px; border-radius: 2px; }
     .tick { display: block; width: 14px; height: 14px; margin-left: auto; border: 1.5px solid ${colors.text}; border-radius: 3px; }
     .alert { margin-top: 4px; padding: 5px 10px; border-radius: 6px; background: ${colors.surfaceSubtle}; break-inside: avoid; }
