@@ -15,6 +15,7 @@ import { useStoreDispatch } from '../../../store/hooks';
 import type { ImportState } from '../model/useImportPreview';
 
 const MAX_LISTED_ROW_COUNT = 10;
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 type Props = {
   folder: Folder;
@@ -37,6 +38,8 @@ export function ImportFooter({ folder, state, onChangeColumns, onImported }: Pro
     corrections.size > 0 || choices.mapping !== undefined,
   );
 
+  const isUnanswered = question === 'decimalSeparator' && !rules.decimalSeparator;
+
   function reportResult() {
     const title = t('importCargo.imported', { count: drafts.length });
     const leftOut = rows.filter(({ draft }) => !draft).map(({ rowNumber }) => rowNumber);
@@ -56,12 +59,17 @@ export function ImportFooter({ folder, state, onChangeColumns, onImported }: Pro
     reportResult();
   });
 
+  // The second tap of a double tap must not answer the next question or start the import.
+  const [confirmAnswer, isConfirming] = useSingleFlight(async () => {
+    state.confirmAnswer();
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS));
+  });
+
   function getAction() {
     if (question) {
       return {
         label: t(`importCargo.question.${question}.confirm`),
-        isDisabled: question === 'decimalSeparator' && !rules.decimalSeparator,
-        onPress: state.confirmAnswer,
+        onPress: confirmAnswer,
       };
     }
     if (drafts.length === 0)
@@ -80,7 +88,7 @@ export function ImportFooter({ folder, state, onChangeColumns, onImported }: Pro
           ].join('  ·  ')}
         </Text>
       )}
-      <Button {...getAction()} isBusy={isImporting} />
+      <Button {...getAction()} isBusy={isImporting} isDisabled={isConfirming || isUnanswered} />
     </>
   );
 }
