@@ -55,6 +55,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which doubles the time on two.
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeOptions,

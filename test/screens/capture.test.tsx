@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, userEvent } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { Vector3 } from 'three';
 
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 import { addCargoItems } from '../../src/entities/cargo';
 import { selectEntitlement, storePurchase } from '../../src/entities/entitlement';
@@ -18,7 +19,6 @@ const BOX = { bottomCenter: new Vector3(), angle: -0.6, length: 0.6, width: 0.4,
 const CAMERA_POSITION = new Vector3(0, 1.2, 1.3);
 
 const getButton = (name) => screen.getByRole('button', { name });
-const pressButton = (name) => userEvent.press(getButton(name));
 
 async function openScreen(screenName, overrides = {}, { isPro = false } = {}) {
   jest.useRealTimers();

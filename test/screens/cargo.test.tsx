@@ -1,5 +1,6 @@
 import { screen, userEvent } from 'expo-router/testing-library';
 
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 import { addCargoItems, selectFolderItems } from '../../src/entities/cargo';
 import { updateSettings } from '../../src/entities/settings';
@@ -8,8 +9,6 @@ import { buildCargoDraft, buildFolder, buildOwnCopy } from '../builders';
 import { startStore } from '../startStore';
 
 const folder = buildFolder();
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 async function readStoredState(services) {
   return (await startStore(services)).getState();

@@ -1,5 +1,6 @@
 import { screen, userEvent } from 'expo-router/testing-library';
 
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 import { saveCargo, selectFolderItems } from '../../src/entities/cargo';
 import { buildFolder } from '../builders';
@@ -9,7 +10,6 @@ import { startStore } from '../startStore';
 const HEADER = 'Name;Size (cm);kg each;Qty';
 const folder = buildFolder();
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const pressRadio = async (name) => userEvent.press(await screen.findByRole('radio', { name }));
 
 async function openFile(readBytes) {
@@ -35,6 +35,12 @@ test('an ambiguous number is imported as the user answers', async () => {
   await pressRadio('1250, Thousands');
   await pressButton('Confirm the number');
   expect(await importRow(services)).toMatchObject([{ weightKg: 1250, source: 'csv' }]);
+});
+
+test('a double tap on a confirmation does not start the import', async () => {
+  await openLines('Name;Size;Weight each;Qty', 'Box;600x400x300;5;12');
+  await pressButton('Confirm units');
+  expect(screen.getByRole('button', { name: 'Import 1 row' })).toBeDisabled();
 });
 
 test('the user maps a column with an unknown header', async () => {

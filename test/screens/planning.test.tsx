@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from 'expo-router/testing-library';
 
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 import { addCargoItems } from '../../src/entities/cargo';
 import { addPlan, selectSavedPlans } from '../../src/entities/plan';
@@ -16,7 +17,6 @@ const TWO_STOPS = [1, 2].map((stop) => buildCargoDraft({ stop }));
 const folder = buildFolder({ stopNames: { 1: 'Harbor', 2: 'Depot' } });
 
 const getButton = (name) => screen.getByRole('button', { name });
-const pressButton = (name) => userEvent.press(getButton(name));
 
 async function startWithCargo(items = [buildCargoDraft()], packingEngine = fakePackingEngine) {
   jest.useRealTimers();

@@ -1,13 +1,12 @@
 import { screen, userEvent } from 'expo-router/testing-library';
 
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 import { addPlan } from '../../src/entities/plan';
 import { redirectIncomingFile } from '../../src/features/transfer-plan/model/incomingFiles';
 import { buildPlanDocument } from '../buildPlanDocument';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { startStore } from '../startStore';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openPlanMenu() {
   const { dispatch, services } = await startStore();

@@ -1,5 +1,6 @@
 import { screen, userEvent } from 'expo-router/testing-library';
 
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 import { createFakeServices } from '../fakes/createFakeServices';
 
@@ -8,8 +9,6 @@ function createServicesWithStore(billingOverrides) {
   const getProduct = async () => ({ status: 'available', displayPrice: '€49.99' });
   return { ...services, billing: { ...services.billing, getProduct, ...billingOverrides } };
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('a changed unit applies at once', async () => {
   await renderApp('/settings');

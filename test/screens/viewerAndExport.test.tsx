@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from 'expo-router/testing-library';
 
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 import { addPlan, type PlanDocument } from '../../src/entities/plan';
 import { buildCargoItem, buildVehicle } from '../builders';
@@ -45,9 +46,6 @@ function createProServices() {
     keyValueStore: createMemoryKeyValueStore({ 'entitlement.purchase': purchase }),
   });
 }
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('a screen reader steps through the timeline', async () => {
   await openPlan('viewer', ROUTE_PLAN);

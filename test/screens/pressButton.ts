@@ -1,0 +1,6 @@
+import { screen, userEvent } from 'expo-router/testing-library';
+
+/** Waits until the button is on screen and enabled, then presses it. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
