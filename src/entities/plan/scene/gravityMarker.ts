@@ -1,6 +1,6 @@
-import { BoxGeometry, CircleGeometry, Color, Mesh, MeshBasicMaterial, type Camera } from 'three';
+import { BoxGeometry, Color, Mesh, MeshBasicMaterial, type Camera } from 'three';
 
-import { mergeShaded } from './shading';
+import { createShadedGeometry, type Face } from './shading';
 import { palettes } from '../../../shared/theme/colors';
 import type { Point } from '../model/placedUnits';
 
@@ -12,13 +12,19 @@ const { text: LIGHT, background: DARK } = palettes.dark;
 
 /** The quartered circle that marks a center of gravity, of radius 1. */
 function createSymbolGeometry() {
-  const rim = new CircleGeometry(RIM_RATIO, 4 * QUARTER_SEGMENT_COUNT);
-  const darkQuarters = [0, 2].map(
-    (index) => new CircleGeometry(1, QUARTER_SEGMENT_COUNT, index * QUARTER_TURN, QUARTER_TURN),
-  );
-  return mergeShaded([
-    { geometry: rim, color: new Color(LIGHT) },
-    ...darkQuarters.map((geometry) => ({ geometry, color: new Color(DARK) })),
+  const createQuarter = (quarterIndex: number, radius: number, color: string): Face => {
+    const arc = Array.from(
+      { length: QUARTER_SEGMENT_COUNT + 1 },
+      (_, index): Face['corners'][number] => {
+        const angle = QUARTER_TURN * (quarterIndex + index / QUARTER_SEGMENT_COUNT);
+        return [radius * Math.cos(angle), radius * Math.sin(angle), 0];
+      },
+    );
+    return { corners: [[0, 0, 0], ...arc], normal: { x: 0, y: 0, z: 1 }, color: new Color(color) };
+  };
+  return createShadedGeometry([
+    ...[0, 1, 2, 3].map((quarterIndex) => createQuarter(quarterIndex, RIM_RATIO, LIGHT)),
+    ...[0, 2].map((quarterIndex) => createQuarter(quarterIndex, 1, DARK)),
   ]);
 }
 

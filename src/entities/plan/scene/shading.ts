@@ -1,32 +1,38 @@
-import { Float32BufferAttribute, type BufferGeometry, type Color } from 'three';
-import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
+import { BufferGeometry, Float32BufferAttribute, type Color } from 'three';
+
+import type { Point } from '../model/placedUnits';
 
 /** The scene has no lights: a face's brightness depends only on the axis that it faces. */
 const FACE_BRIGHTNESS = { x: 0.7, y: 0.88, up: 1.14, down: 0.5 };
 /** Converts a brightness in sRGB to the linear space of vertex colors. */
 const GAMMA = 2.2;
 
-/** One factor per vertex, for colors in sRGB. */
-export function computeBrightness(geometry: BufferGeometry): number[] {
-  const normals = geometry.getAttribute('normal');
-  return Array.from({ length: normals.count }, (_, index) => {
-    const z = normals.getZ(index);
-    return (
-      normals.getX(index) ** 2 * FACE_BRIGHTNESS.x +
-      normals.getY(index) ** 2 * FACE_BRIGHTNESS.y +
-      z ** 2 * (z > 0 ? FACE_BRIGHTNESS.up : FACE_BRIGHTNESS.down)
-    );
-  });
+/** A flat polygon, counterclockwise from outside. All of it is in sight of its first corner. */
+export type Face = { corners: [x: number, y: number, z: number][]; normal: Point; color: Color };
+
+/** A factor for colors in sRGB. `normal` may have any length. */
+export function getBrightness({ x, y, z }: Point): number {
+  const vertical = z > 0 ? FACE_BRIGHTNESS.up : FACE_BRIGHTNESS.down;
+  const weightedSum = x * x * FACE_BRIGHTNESS.x + y * y * FACE_BRIGHTNESS.y + z * z * vertical;
+  return weightedSum / (x * x + y * y + z * z);
 }
 
-/** Merges colored geometries into one with vertex colors, for a single draw call. */
-export function mergeShaded(parts: { geometry: BufferGeometry; color: Color }[]): BufferGeometry {
-  for (const { geometry, color } of parts) {
-    const channels = computeBrightness(geometry).flatMap((brightness) => {
-      const factor = brightness ** GAMMA;
-      return [color.r * factor, color.g * factor, color.b * factor];
+/** One geometry with vertex colors, for a single draw call. */
+export function createShadedGeometry(faces: Face[]): BufferGeometry {
+  const positions: number[] = [];
+  const channels: number[] = [];
+  const indexes: number[] = [];
+  for (const { corners, normal, color } of faces) {
+    const factor = getBrightness(normal) ** GAMMA;
+    const first = positions.length / 3;
+    corners.forEach((corner, index) => {
+      positions.push(corner[0], corner[1], corner[2]);
+      channels.push(color.r * factor, color.g * factor, color.b * factor);
+      if (index >= 2) indexes.push(first, first + index - 1, first + index);
     });
-    geometry.setAttribute('color', new Float32BufferAttribute(channels, 3));
   }
-  return mergeGeometries(parts.map(({ geometry }) => geometry));
+  return new BufferGeometry()
+    .setAttribute('position', new Float32BufferAttribute(positions, 3))
+    .setAttribute('color', new Float32BufferAttribute(channels, 3))
+    .setIndex(indexes);
 }

@@ -5,10 +5,11 @@ import {
   Float32BufferAttribute,
   InstancedBufferAttribute,
   InstancedBufferGeometry,
+  Vector3,
   type BufferGeometry,
 } from 'three';
 
-import { computeBrightness } from './shading';
+import { getBrightness } from './shading';
 import { createUnitSlides } from './unitSlides';
 import { getRequired, groupBy } from '../../../shared/collections/collections';
 import type { Load } from '../model/loads';
@@ -43,6 +44,12 @@ function createCylinder(axis: NonNullable<PlacedUnit['cylinderAxis']>): BufferGe
   if (axis === 'x') geometry.rotateZ(Math.PI / 2);
   if (axis === 'z') geometry.rotateX(Math.PI / 2);
   return setFaceAttributes(geometry, facePositions, curvature);
+}
+
+function computeBrightness({ attributes: { normal } }: BufferGeometry): number[] {
+  return Array.from({ length: normal.count }, (_, index) =>
+    getBrightness(new Vector3().fromBufferAttribute(normal, index)),
+  );
 }
 
 /** The sRGB channels of each color that `units` have. */

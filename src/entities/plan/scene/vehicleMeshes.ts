@@ -1,16 +1,7 @@
-import {
-  Color,
-  ExtrudeGeometry,
-  Mesh,
-  MeshBasicMaterial,
-  PlaneGeometry,
-  Shape,
-  Vector2,
-  type BufferGeometry,
-} from 'three';
+import { Color, Mesh, MeshBasicMaterial, PlaneGeometry, type BufferGeometry } from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 
-import { mergeShaded } from './shading';
+import { createShadedGeometry, type Face } from './shading';
 import { createVehicleParts, getPartColor, isEnclosed, type VehiclePart } from './vehicleParts';
 import type { Colors } from '../../../shared/theme/colors';
 import type { Vehicle } from '../../vehicle';
@@ -19,11 +10,24 @@ const WALL_OPACITY = 0.16;
 const CORRUGATION_PITCH_MM = 280;
 const QUARTER_TURN = Math.PI / 2;
 
-function extrudePart({ profile, yRange: [minY, maxY] }: VehiclePart): BufferGeometry {
-  const shape = new Shape(profile.map(([x, z]) => new Vector2(x, z)));
-  return new ExtrudeGeometry(shape, { depth: maxY - minY, bevelEnabled: false })
-    .rotateX(QUARTER_TURN)
-    .translate(0, maxY, 0);
+/** Built directly, because three's ExtrudeGeometry is several times slower without a JIT. */
+function extrudePart({ profile, yRange: [left, right] }: VehiclePart, color: Color): Face[] {
+  const sides = profile.map(([x0, z0], index): Face => {
+    const [x1, z1] = profile[(index + 1) % profile.length];
+    // prettier-ignore
+    const corners: Face['corners'] = [[x0, left, z0], [x0, right, z0], [x1, right, z1], [x1, left, z1]];
+    return { corners, normal: { x: z1 - z0, y: 0, z: x0 - x1 }, color };
+  });
+  const reversedProfile = [profile[0], ...profile.slice(1).reverse()];
+  return [
+    ...sides,
+    { corners: profile.map(([x, z]) => [x, left, z]), normal: { x: 0, y: -1, z: 0 }, color },
+    {
+      corners: reversedProfile.map(([x, z]) => [x, right, z]),
+      normal: { x: 0, y: 1, z: 0 },
+      color,
+    },
+  ];
 }
 
 /** Walls face inward, so that those between the camera and the cargo are culled. */
@@ -45,15 +49,10 @@ function createWallGeometry({ kind, innerLMm, innerWMm, innerHMm }: Vehicle): Bu
 }
 
 export function createVehicleMeshes(vehicle: Vehicle, colors: Colors) {
-  const body = new Mesh(
-    mergeShaded(
-      createVehicleParts(vehicle).map((part) => ({
-        geometry: extrudePart(part),
-        color: new Color(getPartColor(part, colors)),
-      })),
-    ),
-    new MeshBasicMaterial({ vertexColors: true }),
+  const faces = createVehicleParts(vehicle).flatMap((part) =>
+    extrudePart(part, new Color(getPartColor(part, colors))),
   );
+  const body = new Mesh(createShadedGeometry(faces), new MeshBasicMaterial({ vertexColors: true }));
   if (!isEnclosed(vehicle)) return [body];
   const walls = new Mesh(
     createWallGeometry(vehicle),

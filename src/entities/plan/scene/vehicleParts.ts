@@ -7,6 +7,7 @@ import type { Vehicle } from '../../vehicle';
 import { mergeBounds, type Bounds, type Point } from '../model/placedUnits';
 
 type Range = [minMm: number, maxMm: number];
+/** Counterclockwise as seen from the left. All of it is in sight of its first corner. */
 type Profile = [xMm: number, zMm: number][];
 type Material = 'cab' | 'glass' | 'tire' | 'hub' | 'chassis' | 'deck' | 'frame' | 'door';
 
@@ -118,7 +119,7 @@ function createCabAndChassis(vehicle: Vehicle): VehiclePart[] {
   const getYRange = (insetMm: number): Range => [insetMm, innerWMm - insetMm];
   // prettier-ignore
   const profiles: Record<string, Profile> = {
-    body: [[nose, bottom], [back, bottom], [back, roof], [cowl + rake + pillar, roof], [cowl + rake, brow], [cowl, belt], [nose, belt - (hasHood ? 1.6 : 1) * pillar]],
+    body: [[back, bottom], [back, roof], [cowl + rake + pillar, roof], [cowl + rake, brow], [cowl, belt], [nose, belt - (hasHood ? 1.6 : 1) * pillar], [nose, bottom]],
     sideWindow: [[cowl + pillar, belt], [windowEnd, belt], [windowEnd, brow], [cowl + rake + pillar, brow]],
     windshield: [[cowl - RELIEF_MM, belt], [cowl + RELIEF_MM, belt], [cowl + rake + RELIEF_MM, brow], [cowl + rake - RELIEF_MM, brow]],
   };
