@@ -1,4 +1,4 @@
-import { screen, userEvent } from 'expo-router/testing-library';
+import { screen, userEvent } from '@testing-library/react-native';
 
 /** Waits until the button is on screen and enabled, then presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
