@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -27,7 +28,10 @@ export function DialogProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const [requests, setRequests] = useState<Request[]>([]);
   const dialogs = useMemo((): Dialogs => {
-    const enqueueRequest = (request: Request) => setRequests((queue) => [...queue, request]);
+    function enqueueRequest(request: Request) {
+      Keyboard.dismiss();
+      setRequests((queue) => [...queue, request]);
+    }
     return {
       askConfirmation: (question) =>
         new Promise((resolve) => enqueueRequest({ ...question, resolve })),
