@@ -12,7 +12,7 @@ type Binding<Values extends FieldValues, Output> = {
   name: FieldPath<Values>;
 };
 
-const nextFieldProps = {
+export const nextFieldProps = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import { use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { defineStyles, radii, sizes, spacing, typography, useColors, useScheme } from '../theme';
@@ -24,6 +25,7 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
 
 export function TextField(props: TextFieldProps) {
   const { label, isLabelHidden, icon, unit, hint, error, isFlexible, ...inputProps } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const scheme = useScheme();
@@ -44,6 +46,10 @@ export function TextField(props: TextFieldProps) {
         {icon && <Icon icon={icon} color="textSecondary" />}
         <Input
           aria-label={unit ? `${label} (${unit})` : label}
+          // iOS number pads have no return key. This label gives them a button in its place.
+          inputAccessoryViewButtonLabel={t(
+            props.returnKeyType === 'next' ? 'common.field.next' : 'common.done',
+          )}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}

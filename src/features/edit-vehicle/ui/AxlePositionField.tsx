@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { VEHICLE_RANGES } from '../../../entities/vehicle';
-import { Column, NumberField, SegmentedControl } from '../../../shared/ui';
+import { Column, nextFieldProps, NumberField, SegmentedControl } from '../../../shared/ui';
 import type { VehicleForm } from '../model/useVehicleForm';
 
 /** A signed position as a distance and a side, because a phone's decimal pad has no minus key. */
@@ -26,6 +26,7 @@ export function AxlePositionField({ form, index }: { form: VehicleForm; index: n
   return (
     <Column gap="sm">
       <NumberField
+        {...nextFieldProps}
         ref={ref}
         quantity="length"
         label={t('fleet.axles.distance')}
