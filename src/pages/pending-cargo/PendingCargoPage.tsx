@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -31,7 +31,7 @@ export function PendingCargoPage({ folder }: { folder: Folder }) {
   const areAllSelected = selection.selectedItems.length === items.length;
   const closeMenu = () => setOpenMenu(null);
 
-  useBackHandler(selection.isActive, selection.stopSelecting);
+  useBackHandler(useIsFocused() && selection.isActive, selection.stopSelecting);
 
   const browsingProps = {
     title: folder.name,
