@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,7 +10,7 @@ import { StartupGate } from './StartupGate';
 import type { Services } from '../shared/services/services';
 import { ServicesContext } from '../shared/services/ServicesContext';
 import { ThemeScope } from '../shared/theme';
-import { DialogProvider, ToastProvider } from '../shared/ui';
+import { DialogProvider, SheetProvider, ToastProvider } from '../shared/ui';
 import { createStore } from '../store/createStore';
 
 export function Providers({ services, children }: { services: Services; children: ReactNode }) {
@@ -27,9 +26,9 @@ export function Providers({ services, children }: { services: Services; children
                 <ThemeScope scheme={scheme}>
                   <DialogProvider>
                     <ToastProvider>
-                      <BottomSheetModalProvider>
+                      <SheetProvider>
                         <StartupGate>{children}</StartupGate>
-                      </BottomSheetModalProvider>
+                      </SheetProvider>
                     </ToastProvider>
                   </DialogProvider>
                 </ThemeScope>

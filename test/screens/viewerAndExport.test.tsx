@@ -49,10 +49,10 @@ function createProServices() {
 
 test('a screen reader steps through the timeline', async () => {
   await openPlan('viewer', ROUTE_PLAN);
-  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: '1 × Desks. Step 1 of 2 · Stop 2',
   });
 });

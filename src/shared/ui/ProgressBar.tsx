@@ -11,6 +11,7 @@ export function ProgressBar({ label, ratio, color = 'accentFill' }: Props) {
   const percent = clamp(ratio, 0, 1) * 100;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

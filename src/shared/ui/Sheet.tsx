@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, durationsMs, radii, sizes, spacing, ThemeScope, useScheme } from '../theme';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
+import { SheetBackdrop, SheetBackground, SheetHandle, UNLABELED_PROPS } from './sheetParts';
+import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
 import { useBackHandler } from './useBackHandler';
 
@@ -21,18 +18,15 @@ const ANIMATION = { duration: durationsMs.slow };
 
 export const IsInSheetContext = createContext(false);
 
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
-  );
-}
-
 /** The props that give a bottom sheet the app's look. */
 export function useSheetLook() {
   const styles = useStyles();
   const window = useWindowDimensions();
   return {
+    ...UNLABELED_PROPS,
     animationConfigs: ANIMATION,
+    backgroundComponent: SheetBackground,
+    handleComponent: SheetHandle,
     backgroundStyle: styles.background,
     handleIndicatorStyle: styles.handle,
     style: { marginHorizontal: Math.max(0, (window.width - sizes.maxContentWidth) / 2) },
@@ -88,9 +82,9 @@ function MountedSheet(props: SheetProps & { onDismiss: () => void }) {
     <BottomSheetModal
       ref={modalRef}
       onDismiss={onDismiss}
-      accessible={false}
       stackBehavior="push"
-      backdropComponent={Backdrop}
+      backdropComponent={SheetBackdrop}
+      containerComponent={SheetContainer}
       keyboardBlurBehavior="restore"
       topInset={insets.top}
       maxDynamicContentSize={window.height * MAX_HEIGHT_RATIO}

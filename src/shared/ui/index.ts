@@ -26,6 +26,7 @@ export * from './Section';
 export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';
+export * from './SheetProvider';
 export * from './Stepper';
 export * from './Tag';
 export * from './Text';

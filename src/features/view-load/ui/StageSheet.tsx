@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,8 @@ type SheetProps = Pick<
 
 /** A bottom sheet that is open while mounted. It is not modal: the stage above it stays usable. */
 export function StageSheet(props: SheetProps) {
-  useBackHandler(true, props.onClose);
-  return <BottomSheet enablePanDownToClose accessible={false} {...useSheetLook()} {...props} />;
+  useBackHandler(useIsFocused(), props.onClose);
+  return <BottomSheet enablePanDownToClose {...useSheetLook()} {...props} />;
 }
 
 type HeaderProps = { title: string; subtitle: string; leading?: ReactNode; onClose: () => void };

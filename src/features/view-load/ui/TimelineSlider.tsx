@@ -49,7 +49,8 @@ export function TimelineSlider({ store, playback, valueText }: Props) {
     <GestureDetector gesture={scrub}>
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait, which VoiceOver needs to move it.
+        accessibilityRole="adjustable"
         aria-label={t('viewer.timeline')}
         aria-valuemin={0}
         aria-valuemax={steps.length}
