@@ -1,7 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { describeUnit } from '../../../entities/cargo';
 import {
@@ -9,6 +8,7 @@ import {
   Button,
   FieldRow,
   ListCard,
+  nextFieldProps,
   Sheet,
   SwitchRow,
   TextField,
@@ -82,18 +82,17 @@ export function RowSheet({ row, preview, savedCorrection, onSave, isOpen, onClos
     const problem = problems.find((candidate) => candidate.field === field);
     return (
       <TextField
-        key={field}
+        key={`${row.rowNumber}-${field}`}
         label={t(`importCargo.field.${field}`)}
-        value={text}
+        // A sheet gets its props one render late, so `value` would undo each key and move the caret.
+        defaultValue={text}
         placeholder={field === 'qty' && !rules.mapping.qty ? '1' : undefined}
         unit={getUnit(field, text)}
         error={problem && describeProblem(problem, t, formatter)}
         inputMode={NUMBER_FIELDS.includes(field) ? 'decimal' : 'text'}
         autoCorrect={false}
         selectTextOnFocus={problem !== undefined}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => KeyboardController.setFocusTo('next')}
+        {...nextFieldProps}
         onChangeText={(nextText) =>
           setEditedCorrection({ ...correction, texts: { ...correction.texts, [field]: nextText } })
         }
