@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,14 +36,17 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        >
           <Animated.View entering={FadeIn.duration(durationsMs.normal)} style={styles.toast}>
             <Icon icon={CircleCheck} color="onInverse" size={18} />
             <Text variant="detail" weight="medium" color="onInverse">
               {toast.message}
             </Text>
           </Animated.View>
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );
