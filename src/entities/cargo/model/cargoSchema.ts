@@ -27,8 +27,10 @@ const dimensionSchema = createIntegerSchema(CARGO_RANGES.dimensionMm);
 
 export const stopSchema = createIntegerSchema(CARGO_RANGES.stop);
 
+const stopKeySchema = z.string().refine((key) => stopSchema.safeParse(Number(key)).success);
+
 /** Names by stop number. A stop without a name has no entry. */
-export const stopNamesSchema = z.record(z.string(), createNameSchema(MAX_STOP_NAME_LENGTH));
+export const stopNamesSchema = z.record(stopKeySchema, createNameSchema(MAX_STOP_NAME_LENGTH));
 
 export const folderSchema = z.object({
   id: idSchema,

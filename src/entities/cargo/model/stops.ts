@@ -1,4 +1,4 @@
-import { stopSchema, type CargoDraft, type StopNames } from './cargoSchema';
+import type { CargoDraft, StopNames } from './cargoSchema';
 
 /** A stop, with the folder's stop names after any naming that came with choosing it. */
 export type StopChoice = { stop: number; stopNames: StopNames };
@@ -12,10 +12,7 @@ export function setStopName(stopNames: StopNames, stop: number, name: string): S
 /** The highest stop that has cargo or a name, and at least 1. */
 export function getLastStop(items: readonly CargoDraft[], stopNames: StopNames): number {
   const lastCargoStop = items.reduce((lastStop, item) => Math.max(lastStop, item.stop), 1);
-  const namedStops = Object.keys(stopNames).map(
-    (key) => stopSchema.safeParse(Number(key)).data ?? 1,
-  );
-  return Math.max(lastCargoStop, ...namedStops);
+  return Math.max(lastCargoStop, ...Object.keys(stopNames).map(Number));
 }
 
 /** A route is entered stop by stop, so the next item most likely goes where the newest one does. */

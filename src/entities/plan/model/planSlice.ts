@@ -10,6 +10,7 @@ import {
 import type { PlanDocument } from './planSchema';
 import { createPlanSummary } from './planSummary';
 import type { Thunk } from '../../../shared/services/services';
+import { folderDeleted } from '../../cargo';
 
 type PlanState = {
   entries: PlanEntry[];
@@ -20,6 +21,14 @@ type PlanState = {
 export type StateWithPlans = { plan: PlanState };
 
 const initialState: PlanState = { entries: [], cachedDocument: null };
+
+/** Mirrors the database, where a trigger deletes a plan that is neither saved nor a last result. */
+function releaseLastResult(state: PlanState, folderId: string | null): void {
+  for (const entry of state.entries) {
+    if (entry.lastResultOfFolderId === folderId) entry.lastResultOfFolderId = null;
+  }
+  state.entries = state.entries.filter((entry) => entry.isSaved || entry.lastResultOfFolderId);
+}
 
 export const planSlice = createSlice({
   name: 'plan',
@@ -33,12 +42,7 @@ export const planSlice = createSlice({
       state.cachedDocument = freeze(action.payload);
     },
     planInserted(state, { payload: inserted }: PayloadAction<PlanEntry>) {
-      for (const entry of state.entries) {
-        if (entry.lastResultOfFolderId === inserted.lastResultOfFolderId) {
-          entry.lastResultOfFolderId = null;
-        }
-      }
-      state.entries = state.entries.filter((entry) => entry.isSaved || entry.lastResultOfFolderId);
+      releaseLastResult(state, inserted.lastResultOfFolderId);
       state.entries.push(inserted);
     },
     planNamed(state, { payload: { id, name } }: PayloadAction<{ id: string; name: string }>) {
@@ -50,6 +54,9 @@ export const planSlice = createSlice({
       state.entries = state.entries.filter((entry) => entry.id !== id);
       if (state.cachedDocument?.plan.id === id) state.cachedDocument = null;
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(folderDeleted, (state, action) => releaseLastResult(state, action.payload));
   },
 });
 

@@ -3,10 +3,11 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { importPickedFile, sharePlanFile } from './transferThunks';
-import { buildCargoItem, buildVehicle } from '../../../../test/builders';
+import { buildCargoItem, buildFolder, buildVehicle } from '../../../../test/builders';
 import { buildPlanDocument } from '../../../../test/buildPlanDocument';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { startStore } from '../../../../test/startStore';
+import { deleteFolder, saveCargo } from '../../../entities/cargo';
 import {
   addPlan,
   getPlanWarnings,
@@ -119,6 +120,17 @@ test('opening the file of an unsaved result lists that result under Plans', asyn
   expect(savedPlans).toMatchObject([{ id: document.plan.id, imported: false }]);
 });
 
+test("the file of a deleted folder's unsaved result is stored again", async () => {
+  const store = await startStore();
+  const folder = buildFolder();
+  const document = buildPlanDocument();
+  await store.dispatch(saveCargo({ folder }));
+  await store.dispatch(addPlan(document, folder.id));
+  await store.dispatch(deleteFolder(folder.id));
+  const { storedDocument } = await importBytes(await exportBytes(document), { store });
+  expect(storedDocument?.plan.id).toBe(document.plan.id);
+});
+
 test('fill and axle loads are recomputed from the placements', async () => {
   const { storedDocument } = await importBytes(
     editVersion1File(({ vehicles }) =>
@@ -154,6 +166,7 @@ test.each([
   ['lacks a placement', ({ placements }) => placements.pop()],
   ['has a unit outside its vehicle', ({ placements }) => (placements[0].xMm = 50_000)],
   ['has placements out of order', ({ placements }) => placements.reverse()],
+  ['names stop 21', ({ plan }) => (plan.inputSnapshot.stopNames[21] = 'Depot')],
   ['has a vehicle twice', ({ vehicles }) => vehicles.push(vehicles[0])],
 ])('a file that %s is refused', async (_fault, edit) => {
   const result = await importBytes(editVersion1File(edit));
