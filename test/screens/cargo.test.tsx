@@ -32,6 +32,21 @@ test('renaming an item in inches and pounds keeps its stored figures', async () 
   ]);
 });
 
+test('a typed bulge tolerance survives a change of shape', async () => {
+  const { services, item } = await storeItem();
+  await renderApp(`/item?itemId=${item.id}`, services);
+  await userEvent.paste(screen.getByLabelText('Bulge tolerance (mm)'), '20');
+  await userEvent.press(screen.getByRole('radio', { name: 'Cylinder' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'Box' }));
+  expect(screen.getByLabelText('Bulge tolerance (mm)')).toHaveDisplayValue('20');
+});
+
+test("the item editor's last field has Done instead of Next", async () => {
+  const { services, item } = await storeItem();
+  await renderApp(`/item?itemId=${item.id}`, services);
+  expect(screen.getByLabelText('Bulge tolerance (mm)')).toHaveProp('returnKeyType', 'done');
+});
+
 test('saving the same item to the library twice stores it once', async () => {
   const { services, item } = await storeItem();
   await renderApp(`/item?itemId=${item.id}`, services);
@@ -90,4 +105,11 @@ test('confirmed axles do not follow a new length', async () => {
   await pressButton('Save');
   const [van] = selectStoredVehicles(await readStoredState(services));
   expect(van).toMatchObject({ innerLMm: 4800, axles: buildOwnCopy('van-3-5-t').axles });
+});
+
+test('an axle far behind the body gets an error under its field', async () => {
+  await openVanAxles();
+  await userEvent.paste(screen.getAllByLabelText('Distance from the front wall (mm)')[1], '9000');
+  await pressButton('Save');
+  expect(await screen.findByText('Too far behind the cargo space.')).toBeOnTheScreen();
 });

@@ -11,11 +11,15 @@ export const VEHICLE_PROBLEMS = [
   'wider-than-body',
   'higher-than-body',
   'empty-load-above-limit',
+  'axle-behind-body',
   'container-with-axles',
   'kingpin-behind-body',
   'kingpin-without-tractor-axle',
   'kingpin-without-trailer-axle',
 ] as const;
+
+/** How far behind the cargo space an axle can be, as under a tail lift or ramps. */
+const MAX_AXLE_OVERHANG_MM = 1000;
 
 type VehicleProblem = (typeof VEHICLE_PROBLEMS)[number];
 
@@ -53,12 +57,14 @@ function findClearanceProblems(vehicle: EngineVehicle): Finding[] {
   ];
 }
 
-function findAxleProblems({ kind, axles }: EngineVehicle): Finding[] {
+function findAxleProblems({ kind, axles, innerLMm }: EngineVehicle): Finding[] {
+  const maxPosMm = innerLMm + MAX_AXLE_OVERHANG_MM;
   return [
     ...reportIf(kind === 'container' && axles.length > 0, 'container-with-axles', 'axles'),
-    ...axles.flatMap(({ emptyKg, maxKg }, index) =>
-      reportIf(emptyKg > maxKg, 'empty-load-above-limit', 'axles', index, 'emptyKg'),
-    ),
+    ...axles.flatMap(({ posMm, emptyKg, maxKg }, index) => [
+      ...reportIf(emptyKg > maxKg, 'empty-load-above-limit', 'axles', index, 'emptyKg'),
+      ...reportIf(posMm > maxPosMm, 'axle-behind-body', 'axles', index, 'posMm'),
+    ]),
   ];
 }
 

@@ -35,11 +35,18 @@ test.each([
     { ...truck, axles: [{ posMm: 0, maxKg: 900, emptyKg: 901 }] },
   ],
   ['axles: container-with-axles', { ...truck, kind: 'container' }],
-  ['kingpinPosMm: kingpin-behind-body', { ...trailer, innerLMm: 1500 }],
+  [
+    'axles.0.posMm: axle-behind-body',
+    { ...truck, axles: [{ posMm: truck.innerLMm + 1001, maxKg: 900, emptyKg: 0 }] },
+  ],
   ['kingpinPosMm: kingpin-without-tractor-axle', { ...trailer, axles: trailer.axles.slice(2) }],
   ['kingpinPosMm: kingpin-without-trailer-axle', { ...trailer, axles: trailer.axles.slice(0, 2) }],
 ])('reports %s', (expectedIssue, vehicle) => {
   expect(listIssues(vehicle)).toEqual([expectedIssue]);
+});
+
+test('reports a kingpin behind the body', () => {
+  expect(listIssues({ ...trailer, innerLMm: 1500 })).toContain('kingpinPosMm: kingpin-behind-body');
 });
 
 test('accepts a door as large as the body', () => {

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { findVehicleProblems } from './vehicleProblems';
-import { VEHICLE_KINDS, VEHICLE_ORIGINS } from '../../../../modules/packing-engine/src/types';
+import {
+  VEHICLE_KINDS,
+  VEHICLE_ORIGINS,
+  type EngineVehicle,
+} from '../../../../modules/packing-engine/src/types';
 import {
   createDecimalSchema,
   createIntegerSchema,
@@ -32,7 +36,8 @@ const axleSchema = z.object({
   emptyKg: createDecimalSchema(VEHICLE_RANGES.axleEmptyKg),
 });
 
-const vehicleFieldsSchema = z.object({
+/** Each figure on its own. `vehicleSchema` also checks them against each other. */
+export const vehicleFieldsSchema = z.object({
   id: idSchema,
   name: createNameSchema(MAX_VEHICLE_NAME_LENGTH),
   kind: z.enum(VEHICLE_KINDS),
@@ -56,16 +61,18 @@ const vehicleFieldsSchema = z.object({
   isRecommendable: z.boolean(),
   /** True until the user edits or confirms preset axle figures. */
   hasEstimatedAxles: z.boolean(),
-  /** True until the user edits a market vehicle's cost. */
+  /** True until the user edits a cost that comes from the market catalog. */
   hasEstimatedCost: z.boolean(),
 });
 
 /** The message of an issue about figures that contradict each other is a VehicleProblem. */
-export const vehicleSchema = vehicleFieldsSchema.superRefine((vehicle, context) => {
+export function reportVehicleProblems(vehicle: EngineVehicle, context: z.RefinementCtx): void {
   for (const { path, problem } of findVehicleProblems(vehicle)) {
     context.addIssue({ code: 'custom', path, message: problem });
   }
-});
+}
+
+export const vehicleSchema = vehicleFieldsSchema.superRefine(reportVehicleProblems);
 
 export const VEHICLE_CATEGORIES = ['trucks', 'containers'] as const;
 

@@ -42,3 +42,7 @@ test('an invalid measured size is ignored', () => {
   });
   expect(values).toMatchObject({ lengthMm: null, widthMm: null, source: 'manual' });
 });
+
+test('an invalid bulge tolerance does not block saving a cylinder, which hides that field', () => {
+  expect(enterItem({ shape: 'cylinder', bulgeMm: NaN }).bulgeMm).toBe(0);
+});

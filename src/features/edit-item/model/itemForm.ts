@@ -57,10 +57,13 @@ export function isUprightOnly(values: ItemFormValues): boolean {
 
 function addDerivedFields(values: ItemFormValues) {
   const isCylinder = values.shape === 'cylinder';
+  const validBulgeMm = cargoItemSchema.shape.bulgeMm.safeParse(values.bulgeMm).data;
   return {
     ...values,
     widthMm: isCylinder ? values.lengthMm : values.widthMm,
     diameterMm: isCylinder ? values.lengthMm : null,
+    // A cylinder hides the bulge field, where an invalid value would block saving unseen.
+    bulgeMm: isCylinder ? (validBulgeMm ?? 0) : values.bulgeMm,
     uprightOnly: isUprightOnly(values),
   };
 }

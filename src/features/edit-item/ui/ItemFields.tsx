@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { UnitDiagram } from './UnitDiagram';
 import { SHAPES } from '../../../../modules/packing-engine/src/types';
 import { CARGO_RANGES, MAX_ITEM_NAME_LENGTH, type CargoDraft } from '../../../entities/cargo';
+import { lastFieldProps } from '../../../shared/react/lastFieldProps';
 import { getStopColor } from '../../../shared/theme';
 import {
   Banner,
@@ -29,16 +30,10 @@ type Props = {
 
 export function ItemFields({ form, stopField }: Props) {
   const { t } = useTranslation();
-  const { control, setValue, resetField } = form;
+  const { control, setValue } = form;
   const values = useWatch({ control, compute: (current: ItemFormValues) => current });
   const isBox = values.shape === 'box';
   const sideProps = { control, quantity: 'length', range: CARGO_RANGES.dimensionMm } as const;
-
-  function changeShape(shape: CargoDraft['shape']) {
-    // A cylinder hides the bulge field, where an invalid value would block saving unseen.
-    resetField('bulgeMm');
-    setValue('shape', shape, { shouldDirty: true });
-  }
 
   return (
     <>
@@ -56,7 +51,7 @@ export function ItemFields({ form, stopField }: Props) {
             label={t('cargo.editor.shape')}
             options={SHAPES.map((shape) => ({ value: shape, label: t(`cargo.editor.${shape}`) }))}
             value={values.shape}
-            onChange={changeShape}
+            onChange={(shape) => setValue('shape', shape, { shouldDirty: true })}
           />
           <UnitDiagram values={values} color={getStopColor(values.stop)} />
         </Column>
@@ -108,6 +103,7 @@ export function ItemFields({ form, stopField }: Props) {
         </ListCard>
         <FieldRow>
           <FormNumberField
+            {...(!isBox && lastFieldProps)}
             control={control}
             name="maxStack"
             quantity="count"
@@ -117,6 +113,7 @@ export function ItemFields({ form, stopField }: Props) {
           />
           {isBox && (
             <FormNumberField
+              {...lastFieldProps}
               control={control}
               name="bulgeMm"
               quantity="length"

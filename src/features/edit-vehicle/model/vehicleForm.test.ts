@@ -28,3 +28,26 @@ test('an invalid value in a hidden field does not block saving', () => {
   const values = { ...createEditValues(buildVehicle()), kind: 'flatbed', doorWMm: NaN };
   expect(vehicleFormSchema.parse(values).doorWMm).toBeNull();
 });
+
+test("a copy of a market vehicle keeps its cost's estimate label", () => {
+  expect(vehicleFormSchema.parse(createCopyValues(catalog[0], 'copy')).hasEstimatedCost).toBe(true);
+});
+
+function listInvalidFields(changes) {
+  const { error } = vehicleFormSchema.safeParse({
+    ...createEditValues(buildVehicle()),
+    ...changes,
+  });
+  return error.issues.map(({ path }) => path.join('.'));
+}
+
+test('contradictory figures are reported together with an empty field', () => {
+  expect(listInvalidFields({ costPerTrip: null, doorWMm: 9000 })).toEqual([
+    'costPerTrip',
+    'doorWMm',
+  ]);
+});
+
+test('an empty field contradicts no other figure', () => {
+  expect(listInvalidFields({ innerWMm: null, doorWMm: 2000 })).toEqual(['innerWMm']);
+});

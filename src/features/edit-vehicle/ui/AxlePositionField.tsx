@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { VEHICLE_RANGES } from '../../../entities/vehicle';
+import { lastFieldProps } from '../../../shared/react/lastFieldProps';
 import { Column, nextFieldProps, NumberField, SegmentedControl } from '../../../shared/ui';
 import type { VehicleForm } from '../model/useVehicleForm';
 
@@ -11,11 +12,12 @@ export function AxlePositionField({ form, index }: { form: VehicleForm; index: n
   const { t } = useTranslation();
   const {
     field: { ref, value: posMm, onChange, onBlur },
-    fieldState,
+    fieldState: { error },
   } = useController({ control: form.control, name: `axles.${index}.posMm` });
   const [isAhead, setIsAhead] = useState(posMm !== null && posMm < 0);
   const distanceMm = posMm === null ? null : Math.abs(posMm);
   const { min, max } = VEHICLE_RANGES.axlePosMm;
+  const problem = error?.type === 'custom' ? error.message : undefined;
 
   function changePosition(nextDistanceMm: number | null, isNextAhead: boolean) {
     setIsAhead(isNextAhead);
@@ -26,12 +28,13 @@ export function AxlePositionField({ form, index }: { form: VehicleForm; index: n
   return (
     <Column gap="sm">
       <NumberField
-        {...nextFieldProps}
+        {...(index === form.axleKeys.length - 1 ? lastFieldProps : nextFieldProps)}
         ref={ref}
         quantity="length"
         label={t('fleet.axles.distance')}
         value={distanceMm}
-        violatedRange={fieldState.invalid ? { min: 0, max: isAhead ? -min : max } : undefined}
+        violatedRange={error && { min: 0, max: isAhead ? -min : max }}
+        error={problem && form.fieldProps.translateIssue(problem)}
         onChange={(nextDistanceMm) => changePosition(nextDistanceMm, isAhead)}
         onBlur={onBlur}
       />

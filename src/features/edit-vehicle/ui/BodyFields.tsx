@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { VEHICLE_RANGES } from '../../../entities/vehicle';
+import { lastFieldProps } from '../../../shared/react/lastFieldProps';
 import { Column, FieldRow, FormNumberField, Section, Text } from '../../../shared/ui';
 import type { VehicleForm } from '../model/useVehicleForm';
 
@@ -74,6 +75,7 @@ export function BodyFields({ form, currency }: { form: VehicleForm; currency: st
         />
         <FormNumberField
           {...fieldProps}
+          {...lastFieldProps}
           name="available"
           quantity="count"
           range={VEHICLE_RANGES.available}

@@ -5,6 +5,7 @@ import { CollapsibleSection } from './CollapsibleSection';
 import { VehicleDiagram } from './VehicleDiagram';
 import { FRONT_ZONE_MM, SIDE_ZONE_MM } from '../../../../modules/packing-engine/src/fit';
 import { VEHICLE_RANGES } from '../../../entities/vehicle';
+import { lastFieldProps } from '../../../shared/react/lastFieldProps';
 import { FieldRow, FormNumberField } from '../../../shared/ui';
 import { useFormatter } from '../../../shared/units/FormatterContext';
 import type { VehicleForm } from '../model/useVehicleForm';
@@ -53,6 +54,7 @@ export function ClearanceFields({ form }: { form: VehicleForm }) {
       />
       <FormNumberField
         {...getFieldProps('sideHeightLimitMm')}
+        {...lastFieldProps}
         hint={t('fleet.clearances.sideHint', { distance: formatLength(SIDE_ZONE_MM) })}
       />
     </CollapsibleSection>

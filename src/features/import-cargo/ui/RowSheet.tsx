@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeUnit } from '../../../entities/cargo';
+import { lastFieldProps } from '../../../shared/react/lastFieldProps';
 import {
   Banner,
   Button,
@@ -77,6 +78,8 @@ export function RowSheet({ row, preview, savedCorrection, onSave, isOpen, onClos
     return findLengthUnit(row.cells, rules, field) ?? rules.length.assumedUnit;
   }
 
+  const lastField = FIELD_GROUPS.flat().filter(isShown).at(-1);
+
   function renderField(field: Field) {
     const text = correction.texts[field] ?? getFieldText({ row, rules }, field);
     const problem = problems.find((candidate) => candidate.field === field);
@@ -92,7 +95,7 @@ export function RowSheet({ row, preview, savedCorrection, onSave, isOpen, onClos
         inputMode={NUMBER_FIELDS.includes(field) ? 'decimal' : 'text'}
         autoCorrect={false}
         selectTextOnFocus={problem !== undefined}
-        {...nextFieldProps}
+        {...(field === lastField ? lastFieldProps : nextFieldProps)}
         onChangeText={(nextText) =>
           setEditedCorrection({ ...correction, texts: { ...correction.texts, [field]: nextText } })
         }

@@ -113,6 +113,7 @@ export const fleet: Catalog['fleet'] = {
     'wider-than-body': 'Darf nicht breiter als der Laderaum sein.',
     'higher-than-body': 'Darf nicht höher als der Laderaum sein.',
     'empty-load-above-limit': 'Darf nicht über der zulässigen Last liegen.',
+    'axle-behind-body': 'Liegt zu weit hinter dem Laderaum.',
     'container-with-axles': 'Ein Container hat keine Achsen.',
     'kingpin-behind-body': 'Muss innerhalb der Aufliegerlänge liegen.',
     'kingpin-without-tractor-axle':

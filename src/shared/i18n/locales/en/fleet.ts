@@ -108,6 +108,7 @@ export const fleet = {
     'wider-than-body': 'Cannot be wider than the cargo space.',
     'higher-than-body': 'Cannot be higher than the cargo space.',
     'empty-load-above-limit': 'Cannot be above the max load.',
+    'axle-behind-body': 'Too far behind the cargo space.',
     'container-with-axles': 'A container has no axles.',
     'kingpin-behind-body': 'Must be within the trailer’s length.',
     'kingpin-without-tractor-axle': 'A kingpin needs a tractor axle under or ahead of it.',

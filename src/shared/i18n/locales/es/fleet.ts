@@ -111,6 +111,7 @@ export const fleet: Catalog['fleet'] = {
     'wider-than-body': 'No puede superar el ancho del espacio de carga.',
     'higher-than-body': 'No puede superar el alto del espacio de carga.',
     'empty-load-above-limit': 'No puede superar la carga máxima.',
+    'axle-behind-body': 'Queda demasiado por detrás del espacio de carga.',
     'container-with-axles': 'Un contenedor no tiene ejes.',
     'kingpin-behind-body': 'Debe quedar dentro del largo del remolque.',
     'kingpin-without-tractor-axle': 'El perno rey necesita un eje de la tractora debajo o delante.',
