@@ -98,7 +98,7 @@ function MountedSheet(props: SheetProps & { onDismiss: () => void }) {
               aria-modal
               aria-label={title}
               onAccessibilityEscape={onClose}
-              style={{ paddingBottom: insets.bottom + spacing.lg }}
+              style={[{ paddingBottom: insets.bottom + spacing.lg }, !isOpen && styles.closing]}
             >
               <Row justify="space-between" style={styles.header}>
                 <Text variant="heading" role="heading" numberOfLines={2}>
@@ -130,6 +130,8 @@ const useStyles = defineStyles((colors) => ({
   handle: { backgroundColor: colors.outline, width: 36 },
   header: { paddingLeft: spacing.page, paddingRight: spacing.sm, paddingBottom: spacing.xs },
   hint: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+  // A double tap must not press a row again while the sheet slides out.
+  closing: { pointerEvents: 'none' },
   padded: { paddingHorizontal: spacing.page, gap: spacing.lg },
   rows: { paddingHorizontal: spacing.page - spacing.lg },
 }));

@@ -29,15 +29,12 @@ export function AddCopyForm({ template, folder, onAdded }: Props) {
     stop: getSuggestedStop(folderItems),
     stopNames: folder.stopNames,
   });
-  // The form stays on screen while its sheet slides out, where a second tap must add nothing.
-  const [isAdded, setIsAdded] = useState(false);
   const qty = cargoItemSchema.shape.qty.safeParse(typedQty).data;
 
   const [addCopy] = useSingleFlight(async () => {
     if (qty === undefined) return;
     const write = dispatch(addCargoItems({ ...folder, stopNames }, [{ ...template, qty, stop }]));
     if (!(await guardWrite(write))) return;
-    setIsAdded(true);
     showToast(t('cargo.library.added', { name: template.name, folderName: folder.name }));
     onAdded();
   });
@@ -59,7 +56,7 @@ export function AddCopyForm({ template, folder, onAdded }: Props) {
       />
       <Button
         label={t('cargo.editor.addToFolder')}
-        isDisabled={qty === undefined || isAdded}
+        isDisabled={qty === undefined}
         onPress={addCopy}
       />
     </>
