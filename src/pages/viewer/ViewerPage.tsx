@@ -18,7 +18,8 @@ export function ViewerPage({ document }: { document: PlanDocument }) {
   const params = useLocalSearchParams<{ loadIndex?: string }>();
   const [loadIndex, setLoadIndex] = useState(Number(params.loadIndex));
   const loads = getLoads(document);
-  const openResult = () => router.navigate(routes.planResult(plan.id));
+  // Returns to the result beneath, or replaces the viewer, so the two never pile up.
+  const openResult = () => router.dismissTo(routes.planResult(plan.id));
 
   if (loads.length === 0) {
     return (
