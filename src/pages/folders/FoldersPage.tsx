@@ -36,8 +36,9 @@ export function FoldersPage() {
   const menu = useSheetTarget<Folder>();
   const { height, fontScale } = useWindowDimensions();
   const isEmpty = folders.length === 0;
-  const hasFloatingButton = !isEmpty || height < MIN_EMPTY_STATE_WINDOW_HEIGHT * fontScale;
+  const isLowWindow = height < MIN_EMPTY_STATE_WINDOW_HEIGHT * fontScale;
   const createProps = { label: t('cargo.folders.create'), onPress: () => setIsCreating(true) };
+  const createButton = <Button icon={FolderPlus} {...createProps} />;
 
   return (
     <>
@@ -45,6 +46,7 @@ export function FoldersPage() {
         navigation="tab"
         layout="fixed"
         title={t('common.tabs.cargo')}
+        footer={isEmpty && isLowWindow && createButton}
         headerActions={
           <Button
             variant="secondary"
@@ -56,16 +58,14 @@ export function FoldersPage() {
         }
       >
         {isEmpty ? (
-          <ScrollView
-            contentContainerStyle={[styles.emptyContent, hasFloatingButton && styles.listContent]}
-          >
+          <ScrollView contentContainerStyle={styles.emptyContent}>
             <QuotaCard />
             <EmptyState
               illustration="shipment"
               title={t('cargo.folders.emptyTitle')}
               message={t('cargo.folders.emptyMessage')}
             >
-              {!hasFloatingButton && <Button icon={FolderPlus} {...createProps} />}
+              {!isLowWindow && createButton}
             </EmptyState>
           </ScrollView>
         ) : (
@@ -83,7 +83,7 @@ export function FoldersPage() {
             renderItem={({ item }) => <FolderCard folder={item} onOpenMenu={menu.openSheet} />}
           />
         )}
-        {hasFloatingButton && <IconButton variant="floating" icon={Plus} {...createProps} />}
+        {!isEmpty && <IconButton variant="floating" icon={Plus} {...createProps} />}
       </Screen>
       {menu.target && <FolderMenu folder={menu.target} {...menu.sheetProps} />}
       {isCreating && (

@@ -26,14 +26,15 @@ export function Screen({ layout = 'scroll', footer, children, ...headerProps }: 
   const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
   const widthStyle = layout !== 'fullscreen' && styles.limitedWidth;
-  const isInsetCovered = footer || layout === 'fullscreen' || headerProps.navigation === 'tab';
+  // Beneath a tab, the tab bar clears the home indicator.
+  const bottomInset = headerProps.navigation === 'tab' ? 0 : insets.bottom;
 
   return (
     <View
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-        !isInsetCovered && { paddingBottom: insets.bottom },
+        !footer && layout !== 'fullscreen' && { paddingBottom: bottomInset },
       ]}
     >
       {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
@@ -53,9 +54,9 @@ export function Screen({ layout = 'scroll', footer, children, ...headerProps }: 
         <View style={[styles.body, widthStyle]}>{children}</View>
       )}
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
-            style={[styles.footer, { paddingBottom: insets.bottom }]}
+            style={[styles.footer, { paddingBottom: bottomInset }]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             <View style={[styles.footerContent, styles.limitedWidth]}>{footer}</View>

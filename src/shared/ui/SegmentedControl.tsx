@@ -52,7 +52,9 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.surfaceSubtle,
   },
   segment: {
-    flex: 1,
+    // A long label takes room from the others before it wraps.
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

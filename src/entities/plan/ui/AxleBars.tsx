@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AXLE_LEVEL_TONES } from './statusTones';
-import { Column, Icon, ProgressBar, Row, Text, TONES } from '../../../shared/ui';
+import { Column, Icon, ProgressBar, Row, Text, TONES, useIsNarrow } from '../../../shared/ui';
 import { useFormatter } from '../../../shared/units/FormatterContext';
 import type { Vehicle } from '../../vehicle';
 import { getAxleGroupReadings, getAxleReadings, type AxleReading } from '../model/axleReadings';
@@ -16,6 +16,8 @@ function AxleBar({ reading, isCompact }: { reading: AxleReading; isCompact: bool
   const { formatWeight, formatWeightValue } = useFormatter();
   const tone = TONES[AXLE_LEVEL_TONES[level]];
   const variant = isCompact ? 'caption' : 'detail';
+  // Side by side, a narrow column would cut the name off.
+  const isStacked = useIsNarrow() && isCompact;
   const loadAndLimit = `${formatWeightValue(loadKg)} / ${formatWeight(maxKg)}`;
   return (
     <Column
@@ -23,14 +25,14 @@ function AxleBar({ reading, isCompact }: { reading: AxleReading; isCompact: bool
       role="img"
       aria-label={`${name}, ${loadAndLimit}, ${t(`plan.axleLevel.${level}`)}`}
       gap="xs"
-      style={isCompact && styles.compactBar}
+      style={isCompact && (isStacked ? styles.stackedBar : styles.compactBar)}
     >
-      <Row gap="xs">
+      <Row gap="xs" isWrapping={isStacked}>
         <Text
           variant={variant}
           color="textSecondary"
           numberOfLines={isCompact ? 1 : undefined}
-          style={styles.name}
+          style={[styles.name, isStacked && styles.stackedName]}
         >
           {name}
         </Text>
@@ -87,6 +89,8 @@ export function AxleBars({ vehicle, state, layout }: Props) {
 
 const styles = StyleSheet.create({
   name: { flexGrow: 1 },
+  stackedName: { flexBasis: '100%' },
+  stackedBar: { flex: 1 },
   compactBar: { flexGrow: 1, flexBasis: '40%' },
   compactFigure: { flexShrink: 0 },
 });

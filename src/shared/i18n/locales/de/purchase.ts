@@ -3,7 +3,7 @@ import type { Catalog } from '../en';
 export const purchase: Catalog['purchase'] = {
   freePlan: 'Gratisversion',
   unlock: 'Pro freischalten',
-  trialsLeft: 'Gratis-Berechnungen',
+  trialsLeft: 'Berechnungen',
   arInputs: 'AR-Eingaben',
   proTitle: 'Stowline Pro',
   proSummary: 'Unbegrenzt berechnen, mit AR erfassen und PDFs erstellen',
