@@ -69,6 +69,26 @@ for (const store of ['slow', 'unavailable'] as const) {
   });
 }
 
+test('storage error', async ({ page, context, t }) => {
+  // The first tab keeps the browser's database locked.
+  await openApp(page);
+  const secondPage = await context.newPage();
+  await secondPage.goto('/');
+  await secondPage.getByText(t('common.storageFailed.title')).waitFor();
+  await captureScreen(secondPage, 'app-storage-error');
+});
+
+test('error boundary', async ({ page, t }) => {
+  await openApp(page);
+  await addPlan(page, SAMPLES['Container export']);
+  await page.evaluate(() =>
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: undefined }),
+  );
+  await openTab(page, t('common.tabs.plans'));
+  await page.getByText(t('common.crash.title')).waitFor();
+  await captureScreen(page, 'app-error-boundary');
+});
+
 test('failures', async ({ page }) => {
   await openApp(page);
   await navigateTo(page, '/no-such-screen');
