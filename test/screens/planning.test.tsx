@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from 'expo-router/testing-library';
+import { act, fireEvent, screen, userEvent, waitFor } from 'expo-router/testing-library';
 
 import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
@@ -86,6 +86,17 @@ describe('Plan setup', () => {
     await pressButton('Cancel');
     expect(getButton('Calculate')).toBeEnabled();
     expect(screen.getByText(/Uses 1 of your 5 trials/)).toBeOnTheScreen();
+  });
+
+  test('a Cancel that comes after the engine has finished shows the counted result', async () => {
+    const store = await startWithCargo();
+    await renderSetup(store);
+    const finishWrites = suspendWrites(store);
+    await pressButton('Calculate');
+    await waitFor(() => expect(store.services.database.transact).toHaveBeenCalled());
+    await pressButton('Cancel');
+    await finishWrites();
+    expect(await screen.findByRole('heading', { name: 'Plan result' })).toBeOnTheScreen();
   });
 
   test('leaving the screen cancels the calculation', async () => {

@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
 import { calculatePlan, type FailureCause } from './calculatePlan';
@@ -18,6 +18,7 @@ type Handlers = { onFinished: (planId: string) => void; onQuotaExceeded: () => v
 /** Runs one calculation at a time. Leaving the screen cancels it. */
 export function useCalculation(input: PlanInput, { onFinished, onQuotaExceeded }: Handlers) {
   const dispatch = useStoreDispatch();
+  const navigation = useNavigation();
   const controllerRef = useRef<AbortController>(null);
   const [progressRatio, setProgressRatio] = useState(0);
   const [failureCause, setFailureCause] = useState<FailureCause | null>(null);
@@ -32,7 +33,8 @@ export function useCalculation(input: PlanInput, { onFinished, onQuotaExceeded }
     setFailureCause(null);
 
     const outcome = await dispatch(calculatePlan(input, { signal, onProgress: setProgressRatio }));
-    if (signal.aborted || outcome.status === 'cancelled') return;
+    // A Cancel during the final write is too late: that result is stored and counted, so it is shown.
+    if (outcome.status === 'cancelled' || !navigation.isFocused()) return;
     if (outcome.status === 'quota-exceeded') return onQuotaExceeded();
 
     void notificationAsync(FEEDBACK_TYPES[outcome.status]);
