@@ -5,7 +5,13 @@ import { StopFloorPlan } from './StopFloorPlan';
 import { describeUnit } from '../../entities/cargo';
 import { StopBadge } from '../../entities/cargo/ui/StopBadge';
 import { UnitPicture } from '../../entities/cargo/ui/UnitPicture';
-import { describeExtent, type Load, type LoadStop, type PlacedUnit } from '../../entities/plan';
+import {
+  describeExtent,
+  describeStopCargo,
+  type Load,
+  type LoadStop,
+  type PlacedUnit,
+} from '../../entities/plan';
 import { spacing } from '../../shared/theme';
 import { CardSegment, Column, Row, Text, useCardStyles } from '../../shared/ui';
 import { useFormatter } from '../../shared/units/FormatterContext';
@@ -15,7 +21,7 @@ export function StopHeaderRow(props: { load: Load; loadStop: LoadStop; name: str
   const { load, loadStop, name } = props;
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
-  const { formatWeight } = useFormatter();
+  const formatter = useFormatter();
   return (
     <CardSegment isFirst isLast={false} style={cardStyles.content}>
       <Row gap="md">
@@ -25,8 +31,7 @@ export function StopHeaderRow(props: { load: Load; loadStop: LoadStop; name: str
             {name}
           </Text>
           <Text variant="detail" color="textSecondary">
-            {t('common.unitCount', { count: loadStop.units.length })} ·{' '}
-            {formatWeight(loadStop.weightKg)}
+            {describeStopCargo(loadStop, { t, formatter })}
           </Text>
         </Column>
       </Row>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,7 +11,6 @@ import { sizes, spacing } from '../../shared/theme';
 import {
   Column,
   Divider,
-  IconButton,
   Row,
   SwitchRow,
   Tag,
@@ -23,6 +21,7 @@ import {
 } from '../../shared/ui';
 import { useFormatter } from '../../shared/units/FormatterContext';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import { MenuButton } from '../../widgets/menu-card/MenuButton';
 
 /** The picture takes what the text column leaves of the window's width, within these bounds. */
 const PICTURE_WIDTH = { min: 64, max: 180 };
@@ -88,12 +87,7 @@ export function VehicleCard({ vehicle, onOpenMenu }: Props) {
         </Column>
       </Touchable>
       <View style={styles.menuButton}>
-        <IconButton
-          icon={Ellipsis}
-          color="textSecondary"
-          label={t('common.moreActionsFor', { name: vehicle.name })}
-          onPress={() => onOpenMenu(vehicle)}
-        />
+        <MenuButton name={vehicle.name} onPress={() => onOpenMenu(vehicle)} />
       </View>
       {vehicle.origin === 'market' && (
         <>

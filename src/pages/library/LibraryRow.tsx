@@ -1,5 +1,4 @@
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,8 +6,9 @@ import type { CargoItem } from '../../entities/cargo';
 import { CargoRow, describeCargoRow } from '../../entities/cargo/ui/CargoRow';
 import { UnitPicture } from '../../entities/cargo/ui/UnitPicture';
 import { spacing, useColors } from '../../shared/theme';
-import { CardSegment, Icon, IconButton, Touchable } from '../../shared/ui';
+import { CardSegment, Icon, Touchable } from '../../shared/ui';
 import { useFormatter } from '../../shared/units/FormatterContext';
+import { MenuButton } from '../../widgets/menu-card/MenuButton';
 
 type Props = {
   item: CargoItem;
@@ -37,14 +37,7 @@ export function LibraryRow({ item, isFirst, isLast, isAddable, onPress, onOpenMe
           trailing={isAddable && <Icon icon={CirclePlus} color="accent" size={22} />}
         />
       </Touchable>
-      {!isAddable && (
-        <IconButton
-          icon={Ellipsis}
-          color="textSecondary"
-          label={t('common.moreActionsFor', { name: item.name })}
-          onPress={onOpenMenu}
-        />
-      )}
+      {!isAddable && <MenuButton name={item.name} onPress={onOpenMenu} />}
     </CardSegment>
   );
 }

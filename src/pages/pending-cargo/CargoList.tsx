@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { FolderTotals, LastResultLink } from './FolderSummary';
 import {
+  describeCargoTotals,
   getStopName,
   groupCargoByStop,
   type CargoItem,
@@ -56,10 +57,10 @@ type Props = {
 /** Renames the stop, or selects all its items during multi-select. */
 function StopHeading({ stopCargo, folder, selection, onRenameStop }: StopEntry & Props) {
   const { t } = useTranslation();
-  const { formatWeight } = useFormatter();
-  const { stop, items, unitCount, weightKg } = stopCargo;
+  const formatter = useFormatter();
+  const { stop, items } = stopCargo;
   const name = getStopName(folder.stopNames, stop, t);
-  const totals = `${t('common.unitCount', { count: unitCount })} · ${formatWeight(weightKg)}`;
+  const totals = describeCargoTotals(stopCargo, formatter, t);
   const action = t(selection.isActive ? 'cargo.selection.selectStop' : 'cargo.stop.rename', {
     name,
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { WEIGHT_TOLERANCE_KG, type Load, type LoadState } from '../../entities/plan';
+import type { Load, LoadState } from '../../entities/plan';
 import { clamp } from '../../shared/collections/collections';
 import { spacing, useColors, type ColorToken } from '../../shared/theme';
 import { Column, Row, Text, useIsNarrow } from '../../shared/ui';
@@ -82,7 +82,7 @@ export function LoadGauges({ load }: { load: Load }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const [state] = load.legs;
-  const isOverPayload = state.weightKg > load.vehicle.payloadKg + WEIGHT_TOLERANCE_KG;
+  const { isOverPayload } = state;
   return (
     <Row isWrapping>
       <Gauge label={t('planResult.gauge.volume')} value={formatPercent(load.volumeFill)}>

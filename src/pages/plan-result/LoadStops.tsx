@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getStopName } from '../../entities/cargo';
 import { StopBadge } from '../../entities/cargo/ui/StopBadge';
-import type { Load, PlanDocument } from '../../entities/plan';
+import { describeStopCargo, type Load, type PlanDocument } from '../../entities/plan';
 import { routes } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme';
 import { Column, Divider, ListRow, Row, Text } from '../../shared/ui';
@@ -14,19 +14,19 @@ import { useFormatter } from '../../shared/units/FormatterContext';
 /** A vehicle's stops in delivery order, and the way to the driver's list. */
 export function LoadStops({ load, document: { plan } }: { load: Load; document: PlanDocument }) {
   const { t } = useTranslation();
-  const { formatWeight } = useFormatter();
+  const formatter = useFormatter();
   return (
     <View>
       <Divider />
       <Column gap="sm" style={styles.stops}>
-        {load.stops.map(({ stop, units, weightKg }) => (
-          <Row key={stop} accessible>
-            <StopBadge stop={stop} size="small" />
+        {load.stops.map((loadStop) => (
+          <Row key={loadStop.stop} accessible>
+            <StopBadge stop={loadStop.stop} size="small" />
             <Text variant="detail" weight="medium" numberOfLines={2} style={styles.name}>
-              {getStopName(plan.inputSnapshot.stopNames, stop, t)}
+              {getStopName(plan.inputSnapshot.stopNames, loadStop.stop, t)}
             </Text>
             <Text variant="caption" color="textSecondary" align="right" style={styles.totals}>
-              {t('common.unitCount', { count: units.length })} · {formatWeight(weightKg)}
+              {describeStopCargo(loadStop, { t, formatter })}
             </Text>
           </Row>
         ))}

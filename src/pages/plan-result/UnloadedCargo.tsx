@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { ReplanButton } from './ReplanButton';
 import type { UnloadedLine } from './resultRows';
-import { describeUnit } from '../../entities/cargo';
+import { CargoRow } from '../../entities/cargo/ui/CargoRow';
 import { StopBadge } from '../../entities/cargo/ui/StopBadge';
 import { describeWarning, type PlanDocument, type PlanWarning } from '../../entities/plan';
 import { sumBy } from '../../shared/collections/collections';
 import { spacing } from '../../shared/theme';
-import { Banner, Button, CardSegment, Column, Row, Section, Text } from '../../shared/ui';
+import { Banner, Button, CardSegment, Section, Text } from '../../shared/ui';
 import { useFormatter } from '../../shared/units/FormatterContext';
 
 /** More short stops than this are listed by number, in one sentence. */
@@ -39,26 +39,13 @@ export function UnloadedHeader(props: { document: PlanDocument; warnings: PlanWa
 export function UnloadedLineRow({ line, isFirst }: { line: UnloadedLine; isFirst: boolean }) {
   const { item, qty, reason } = line;
   const { t } = useTranslation();
-  const formatter = useFormatter();
   return (
-    <CardSegment isFirst={isFirst} isLast={false}>
-      <Row accessible gap="md" style={styles.line}>
-        <StopBadge stop={item.stop} />
-        <Column isFlexible>
-          <Text weight="semibold" numberOfLines={2}>
-            {item.name}
-          </Text>
-          <Text variant="detail" color="textSecondary">
-            {describeUnit(item, formatter)}
-          </Text>
-          <Text variant="detail" color="danger">
-            {t(`plan.unplaced.${reason}`)}
-          </Text>
-        </Column>
-        <Text weight="semibold" style={styles.quantity}>
-          ×{formatter.formatNumber(qty)}
-        </Text>
-      </Row>
+    <CardSegment accessible isFirst={isFirst} isLast={false}>
+      <CargoRow
+        item={{ ...item, qty }}
+        leading={<StopBadge stop={item.stop} />}
+        problem={t(`plan.unplaced.${reason}`)}
+      />
     </CardSegment>
   );
 }
@@ -88,8 +75,4 @@ export function UnloadedActions({ document, isCollapsed, onExpand }: ActionsProp
   );
 }
 
-const styles = StyleSheet.create({
-  line: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  quantity: { flexShrink: 0 },
-  actions: { gap: spacing.md, padding: spacing.lg },
-});
+const styles = StyleSheet.create({ actions: { gap: spacing.md, padding: spacing.lg } });

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import FileInput from 'lucide-react-native/icons/file-input';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlanCard } from './PlanCard';
@@ -16,6 +15,7 @@ import {
   Screen,
   screenStyles,
   useDialog,
+  useSheetTarget,
   useSingleFlight,
 } from '../../shared/ui';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
@@ -25,7 +25,7 @@ export function PlansPage() {
   const dispatch = useStoreDispatch();
   const { showMessage } = useDialog();
   const plans = useStoreSelector(selectSavedPlans);
-  const [menu, setMenu] = useState<{ plan: PlanEntry; isOpen: boolean } | null>(null);
+  const menu = useSheetTarget<PlanEntry>();
 
   const [importFile, isImporting] = useSingleFlight(async () => {
     const result = await dispatch(importPickedFile());
@@ -59,11 +59,11 @@ export function PlansPage() {
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={screenStyles.listContent}
           renderItem={({ item: plan }) => (
-            <PlanCard plan={plan} onOpenMenu={() => setMenu({ plan, isOpen: true })} />
+            <PlanCard plan={plan} onOpenMenu={() => menu.openSheet(plan)} />
           )}
         />
       )}
-      {menu && <PlanMenu {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />}
+      {menu.target && <PlanMenu plan={menu.target} {...menu.sheetProps} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { CargoDraft, StopNames } from './cargoSchema';
+import type { CargoTotals } from './cargoTotals';
 import type { ItemDimensions } from '../../../../modules/packing-engine/src/geometry';
 import type { Translate } from '../../../shared/i18n/translator';
 import type { Formatter } from '../../../shared/units/formatter';
@@ -17,4 +18,13 @@ export function describeUnit(
       ? `Ø ${formatter.formatDimensions(item.lengthMm, item.heightMm)}`
       : formatter.formatDimensions(item.lengthMm, item.widthMm, item.heightMm);
   return `${size} · ${formatter.formatWeight(item.weightKg)}`;
+}
+
+/** "12 units · 840 kg". */
+export function describeCargoTotals(
+  { unitCount, weightKg }: Pick<CargoTotals, 'unitCount' | 'weightKg'>,
+  formatter: Formatter,
+  t: Translate,
+): string {
+  return `${t('common.unitCount', { count: unitCount })} · ${formatter.formatWeight(weightKg)}`;
 }

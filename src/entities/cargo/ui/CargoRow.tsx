@@ -37,12 +37,14 @@ type Props = {
   leading?: ReactNode;
   /** Shown before the flags, where the list is not grouped by stop. */
   stopName?: string;
+  /** What is wrong with the item. */
+  problem?: string;
   /** Shown instead of the quantity. */
   trailing?: ReactNode;
 };
 
 /** An item's name, size, weight, flags and quantity. Wrap it in a Touchable to make it a control. */
-export function CargoRow({ item, leading, stopName, trailing }: Props) {
+export function CargoRow({ item, leading, stopName, problem, trailing }: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const tags = listFlagTags(item, t);
@@ -56,6 +58,11 @@ export function CargoRow({ item, leading, stopName, trailing }: Props) {
         <Text variant="detail" color="textSecondary">
           {describeUnit(item, formatter)}
         </Text>
+        {problem !== undefined && (
+          <Text variant="detail" color="danger">
+            {problem}
+          </Text>
+        )}
         {(tags.length > 0 || stopName !== undefined) && (
           <Row gap="xs" isWrapping style={styles.tags}>
             {stopName !== undefined && (

@@ -9,7 +9,7 @@ const MAX_CONTAINER_OFFSET_RATIO = 0.1;
 /** Below this share of its payload, a container's lengthwise balance does not matter. */
 const MIN_CONTAINER_BALANCE_FILL = 0.25;
 /** Absorbs floating-point error, so that a load exactly at a limit is within it. */
-export const WEIGHT_TOLERANCE_KG = 1e-3;
+const WEIGHT_TOLERANCE_KG = 1e-3;
 
 export type AxleLevel = 'ok' | 'near-limit' | 'overloaded' | 'too-light';
 
@@ -19,6 +19,7 @@ export type AxleLoad = { axle: Axle; loadKg: number; ratio: number; level: AxleL
 export type LoadState = {
   unitCount: number;
   weightKg: number;
+  isOverPayload: boolean;
   /** The center of the floor when the vehicle is empty. */
   centerOfGravity: Point;
   /** As a share of the width; negative to the left. */
@@ -67,6 +68,7 @@ export function createLoadStateReader(vehicle: Vehicle, units: readonly PlacedUn
     return {
       unitCount,
       weightKg,
+      isOverPayload: weightKg > vehicle.payloadKg + WEIGHT_TOLERANCE_KG,
       centerOfGravity,
       lateralOffsetRatio,
       lengthwiseOffsetRatio,

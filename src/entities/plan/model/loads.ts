@@ -119,6 +119,14 @@ export function getLoadOnLeg(load: Load, leg: Leg): Load {
   return createLoad(load.index, load.vehicle, load.units.slice(0, leg.unitCount));
 }
 
+/** The plan's loaded stops in delivery order, each with its cargo on every vehicle that serves it. */
+export function groupVisitsByStop(loads: readonly Load[]) {
+  const visits = loads.flatMap((load) => load.stops.map((loadStop) => ({ ...loadStop, load })));
+  return [...groupBy(visits, ({ stop }) => stop)]
+    .map(([stop, stopVisits]) => ({ stop, visits: stopVisits }))
+    .sort((first, second) => first.stop - second.stop);
+}
+
 // Keyed by the placements, which a renamed plan shares with the original.
 const loadsByPlacements = new WeakMap<Placement[], Load[]>();
 

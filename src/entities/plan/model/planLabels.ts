@@ -1,12 +1,12 @@
 // Wording that the result screen, the viewer and the report share.
-import { getLoads, type Leg } from './loads';
+import { getLoads, type Leg, type LoadStop } from './loads';
 import { mergeBounds, type PlacedUnit } from './placedUnits';
 import type { PlanDocument } from './planSchema';
 import type { PlanWarning } from './warnings';
 import { getMinAxleLoad } from '../../../../modules/packing-engine/src/axleModel';
 import type { Translate } from '../../../shared/i18n/translator';
 import type { Formatter } from '../../../shared/units/formatter';
-import { getStopName } from '../../cargo';
+import { describeCargoTotals, getStopName } from '../../cargo';
 import { getAxleNames, type Vehicle } from '../../vehicle';
 
 export type LabelContext = { t: Translate; formatter: Formatter };
@@ -26,6 +26,14 @@ export function describeLeg({ afterStop }: Leg, t: Translate): string {
   return afterStop === null
     ? t('plan.leg.atDeparture')
     : t('plan.leg.afterStop', { stop: afterStop });
+}
+
+/** "12 units · 840 kg". */
+export function describeStopCargo(
+  { units, weightKg }: LoadStop,
+  { t, formatter }: LabelContext,
+): string {
+  return describeCargoTotals({ unitCount: units.length, weightKg }, formatter, t);
 }
 
 /** "left · layer 3". */

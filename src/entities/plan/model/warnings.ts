@@ -1,5 +1,5 @@
-import { getLoads, type Leg, type Load } from './loads';
-import { WEIGHT_TOLERANCE_KG, type AxleLevel, type AxleLoad } from './loadState';
+import { getLoads, groupVisitsByStop, type Leg, type Load } from './loads';
+import type { AxleLevel, AxleLoad } from './loadState';
 import type { PlanDocument } from './planSchema';
 import { getMinAxleLoad, groupAxles } from '../../../../modules/packing-engine/src/axleModel';
 import {
@@ -71,13 +71,13 @@ function getWeightWarnings(load: Load): PlanWarning[] {
     ...findAxleWarnings(load, axleIndexes, 'overloaded'),
     ...findAxleWarnings(load, axleIndexes, 'too-light'),
   ]);
-  const excessKg = load.legs[0].weightKg - load.vehicle.payloadKg;
-  if (excessKg > WEIGHT_TOLERANCE_KG) {
+  const [departure] = load.legs;
+  if (departure.isOverPayload) {
     warnings.push({
       type: 'payload-exceeded',
       severity: 'danger',
       loadIndex: load.index,
-      excessKg,
+      excessKg: departure.weightKg - load.vehicle.payloadKg,
     });
   }
   return warnings.length > 0 ? warnings : findAxleWarnings(load, axleGroups.flat(), 'near-limit');
@@ -111,19 +111,17 @@ function getSecuringWarnings({ index: loadIndex, units }: Load): PlanWarning[] {
 }
 
 function getSplitStopWarnings(loads: Load[]): PlanWarning[] {
-  const visits = loads.flatMap((load) => load.stops.map(({ stop }) => ({ stop, load })));
-  const visitsByStop = [...groupBy(visits, ({ stop }) => stop)];
+  const stops = groupVisitsByStop(loads);
   // With a single stop, several vehicles are the plan and no split to point out.
-  if (visitsByStop.length === 1) return [];
-  return visitsByStop
-    .filter(([, stopVisits]) => stopVisits.length > 1)
-    .sort(([firstStop], [secondStop]) => firstStop - secondStop)
-    .map(([stop, stopVisits]) => ({
+  if (stops.length === 1) return [];
+  return stops
+    .filter(({ visits }) => visits.length > 1)
+    .map(({ stop, visits }) => ({
       type: 'split-stop',
       severity: 'info',
       loadIndex: null,
       stop,
-      loadIndexes: stopVisits.map(({ load }) => load.index),
+      loadIndexes: visits.map(({ load }) => load.index),
     }));
 }
 

@@ -165,14 +165,14 @@ export function listQuantityColumns(columns: Column[], measuredColumns: Column[]
   // Each row may be one numbered pallet, whose cartons are only its contents.
   const isOnPallets = numberColumn && namesPallets(numberColumn) && !namesPallets(best);
   if (isOnPallets && (measuresPallets || !needsPackages)) return [numberColumn, best];
-  const rivals = countColumns.filter(
+  const alternatives = countColumns.filter(
     (column) =>
       namesPackages(column) === namesPackages(best) &&
       hasNumbers(column) &&
       !hasTerm(column, 'amount') &&
       column.samples.join() !== best.samples.join(),
   );
-  return [best, ...rivals];
+  return [best, ...alternatives];
 }
 
 /** Where only pieces are counted, "pcs/ctn" gives the number of cartons that the size describes. */

@@ -2,7 +2,6 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -18,7 +17,7 @@ import {
   type StopNames,
 } from '../../../entities/cargo';
 import { spacing } from '../../../shared/theme';
-import { MenuSheet, Section, Text, useCardStyles } from '../../../shared/ui';
+import { MenuSheet, Section, Text, useCardStyles, useSheetTarget } from '../../../shared/ui';
 import { listStopMoves } from '../model/stopMoves';
 
 const MOVE_ICONS = {
@@ -43,7 +42,11 @@ type Props = {
 export function StopOrderSection({ stopNames, stops, scrollViewRef, onMove }: Props) {
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
-  const [menu, setMenu] = useState({ isOpen: false, index: 0, title: '' });
+  const {
+    target: menu,
+    openSheet,
+    sheetProps,
+  } = useSheetTarget<{ index: number; title: string }>();
   const getName = (stop: number) => getStopName(stopNames, stop, t);
 
   function moveStop(fromIndex: number, toIndex: number) {
@@ -83,23 +86,24 @@ export function StopOrderSection({ stopNames, stops, scrollViewRef, onMove }: Pr
               name={getName(item.stop)}
               index={index}
               stopCount={stops.length}
-              onPress={() => setMenu({ isOpen: true, index, title: getName(item.stop) })}
+              onPress={() => openSheet({ index, title: getName(item.stop) })}
               onMove={(toIndex) => moveStop(index, toIndex)}
             />
           )}
         />
       </View>
       <ZoneStrip stops={stops} />
-      <MenuSheet
-        title={menu.title}
-        isOpen={menu.isOpen}
-        onClose={() => setMenu({ ...menu, isOpen: false })}
-        actions={listStopMoves(menu.index, stops.length).map(({ name, toIndex }) => ({
-          icon: MOVE_ICONS[name],
-          title: t(`planSetup.stops.move.${name}`),
-          onPress: () => moveStop(menu.index, toIndex),
-        }))}
-      />
+      {menu && (
+        <MenuSheet
+          {...sheetProps}
+          title={menu.title}
+          actions={listStopMoves(menu.index, stops.length).map(({ name, toIndex }) => ({
+            icon: MOVE_ICONS[name],
+            title: t(`planSetup.stops.move.${name}`),
+            onPress: () => moveStop(menu.index, toIndex),
+          }))}
+        />
+      )}
     </Section>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import type { CargoItem, StopCargo } from '../../../entities/cargo';
+import { describeCargoTotals } from '../../../entities/cargo';
 import { StopBadge } from '../../../entities/cargo/ui/StopBadge';
 import { defineStyles, radii, sizes, spacing } from '../../../shared/theme';
 import { Column, Icon, Row, Tag, Text, Touchable } from '../../../shared/ui';
@@ -21,11 +22,11 @@ type Props = {
 
 /** One stop of the timeline. It moves by its handle, or by a screen reader's actions. */
 export function StopRow({ stopCargo, name, index, stopCount, onPress, onMove }: Props) {
-  const { stop, unitCount, weightKg } = stopCargo;
+  const { stop } = stopCargo;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatWeight } = useFormatter();
-  const totals = `${t('common.unitCount', { count: unitCount })} · ${formatWeight(weightKg)}`;
+  const formatter = useFormatter();
+  const totals = describeCargoTotals(stopCargo, formatter, t);
   const moves = listStopMoves(index, stopCount);
   const isFirst = index === 0;
   const isLast = index === stopCount - 1;

@@ -15,6 +15,7 @@ import {
   describeExtent,
   describeOrientation,
   describePosition,
+  describeStopCargo,
   getUnloadingLines,
   type Load,
   type LoadStop,
@@ -62,14 +63,14 @@ function createLineColumns(
 type StopContent = { rowCount: number; table: Html; picture?: Html };
 
 function renderStop(loadStop: LoadStop, content: StopContent, context: ReportContext): Html {
-  const { t, formatter, document } = context;
-  const { stop, units, weightKg } = loadStop;
+  const { t, document } = context;
+  const { stop } = loadStop;
   return markup`<div class="stop ${content.rowCount <= MAX_UNBROKEN_ROW_COUNT && 'unbroken'}">
     <div class="row">
       ${renderStopBadge(stop)}
       <div class="grow">
         <h3>${getStopName(document.plan.inputSnapshot.stopNames, stop, t)}</h3>
-        <p class="muted">${t('common.unitCount', { count: units.length })} · ${formatter.formatWeight(weightKg)}</p>
+        <p class="muted">${describeStopCargo(loadStop, context)}</p>
       </div>
       ${content.picture}
     </div>

@@ -54,8 +54,8 @@ function renderUnits(units: PlacedUnit[], view: View): Html {
   const unitsByOutline = new Map<string, PlacedUnit>();
   for (const unit of units) {
     const key = `${unit.min.x} ${unit.max.x} ${unit.min[vertical]} ${unit.max[vertical]} ${isRound(unit)}`;
-    const rival = unitsByOutline.get(key);
-    if (!rival || getNearness(unit) > getNearness(rival)) unitsByOutline.set(key, unit);
+    const nearestUnit = unitsByOutline.get(key);
+    if (!nearestUnit || getNearness(unit) > getNearness(nearestUnit)) unitsByOutline.set(key, unit);
   }
   const shapes = [...unitsByOutline.values()]
     .sort((first, second) => getNearness(first) - getNearness(second))

@@ -10,7 +10,7 @@ import {
 } from './reportParts';
 import { renderTable } from './table';
 import { getStopName } from '../../../../entities/cargo';
-import { getLoads, getPlanWarnings, type Load } from '../../../../entities/plan';
+import { getLoads, getPlanWarnings, groupVisitsByStop, type Load } from '../../../../entities/plan';
 import { getRequired, groupBy, indexById, sumBy } from '../../../../shared/collections/collections';
 import { COVER_PICTURE_KEY } from '../pictures';
 
@@ -82,11 +82,7 @@ function renderVehicleTable(loads: Load[], context: ReportContext): Promise<Html
 }
 
 function renderStopTable(loads: Load[], { t, formatter, document }: ReportContext): Promise<Html> {
-  const visits = loads.flatMap((load) => load.stops.map((loadStop) => ({ ...loadStop, load })));
-  const stops = [...groupBy(visits, ({ stop }) => stop)]
-    .map(([stop, stopVisits]) => ({ stop, visits: stopVisits }))
-    .sort((first, second) => first.stop - second.stop);
-  return renderTable(stops, [
+  return renderTable(groupVisitsByStop(loads), [
     {
       title: t('report.stop'),
       kind: 'name',
