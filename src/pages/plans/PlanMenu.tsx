@@ -57,9 +57,7 @@ export function PlanMenu({ plan, isOpen, onClose }: Props) {
   }
 
   async function addCopy(document: PlanDocument) {
-    const suffix = ` ${t('plans.copySuffix')}`;
-    const name = plan.name.slice(0, MAX_PLAN_NAME_LENGTH - suffix.length) + suffix;
-    await dispatch(duplicatePlan(document, name));
+    await dispatch(duplicatePlan(document, t('plans.copySuffix')));
     showToast(t('plans.duplicated'));
   }
 
