@@ -3,6 +3,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeCargoTotals } from '../../entities/cargo';
 import type { Load } from '../../entities/plan';
 import { defineStyles, radii, spacing } from '../../shared/theme';
 import { Icon, PickerSheet, Text, Touchable } from '../../shared/ui';
@@ -13,7 +14,7 @@ type Props = { loads: Load[]; load: Load; onChange: (loadIndex: number) => void 
 export function VehiclePicker({ loads, load, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatWeight } = useFormatter();
+  const formatter = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -34,10 +35,10 @@ export function VehiclePicker({ loads, load, onChange }: Props) {
         title={t('viewer.chooseVehicle')}
         value={load.index}
         onChange={onChange}
-        options={loads.map(({ index, vehicle, units, legs }) => ({
+        options={loads.map(({ index, vehicle, legs }) => ({
           value: index,
           title: `${index + 1}. ${vehicle.name}`,
-          subtitle: `${t('common.unitCount', { count: units.length })} · ${formatWeight(legs[0].weightKg)}`,
+          subtitle: describeCargoTotals(legs[0], formatter, t),
         }))}
       />
     </>

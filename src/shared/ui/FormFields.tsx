@@ -18,6 +18,13 @@ export const nextFieldProps = {
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 } as const;
 
+/** For a field that no other one follows: its return key closes the keyboard. */
+export const lastFieldProps = {
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+  onSubmitEditing: undefined,
+} as const;
+
 /** A required name. */
 export function FormNameField<Values extends FieldValues, Output>({
   control,

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { UnitDiagram } from './UnitDiagram';
 import { SHAPES } from '../../../../modules/packing-engine/src/types';
 import { CARGO_RANGES, MAX_ITEM_NAME_LENGTH, type CargoDraft } from '../../../entities/cargo';
-import { lastFieldProps } from '../../../shared/react/lastFieldProps';
 import { getStopColor } from '../../../shared/theme';
 import {
   Banner,
@@ -15,6 +14,7 @@ import {
   FieldRow,
   FormNameField,
   FormNumberField,
+  lastFieldProps,
   ListCard,
   Section,
   SegmentedControl,

@@ -3,8 +3,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { VEHICLE_RANGES } from '../../../entities/vehicle';
-import { lastFieldProps } from '../../../shared/react/lastFieldProps';
-import { Column, nextFieldProps, NumberField, SegmentedControl } from '../../../shared/ui';
+import {
+  Column,
+  lastFieldProps,
+  nextFieldProps,
+  NumberField,
+  SegmentedControl,
+} from '../../../shared/ui';
 import type { VehicleForm } from '../model/useVehicleForm';
 
 /** A signed position as a distance and a side, because a phone's decimal pad has no minus key. */

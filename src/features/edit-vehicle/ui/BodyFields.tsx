@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { VEHICLE_RANGES } from '../../../entities/vehicle';
-import { lastFieldProps } from '../../../shared/react/lastFieldProps';
-import { Column, FieldRow, FormNumberField, Section, Text } from '../../../shared/ui';
+import {
+  Column,
+  FieldRow,
+  FormNumberField,
+  lastFieldProps,
+  Section,
+  Text,
+} from '../../../shared/ui';
 import type { VehicleForm } from '../model/useVehicleForm';
 
 /** The cargo space, a step-deck's decks, and what a trip carries and costs. */

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeUnit } from '../../../entities/cargo';
-import { lastFieldProps } from '../../../shared/react/lastFieldProps';
 import {
   Banner,
   Button,
   FieldRow,
+  lastFieldProps,
   ListCard,
   nextFieldProps,
   Sheet,

@@ -1,6 +1,6 @@
 import { getCurrentStep, getLoadState, type Playback } from './playback';
 import { getStepNumber } from './timeline';
-import { getStopName, type StopNames } from '../../../entities/cargo';
+import { describeCargoTotals, getStopName, type StopNames } from '../../../entities/cargo';
 import { describePosition, type LabelContext, type Step } from '../../../entities/plan';
 
 /** "12 × Oil drums" */
@@ -27,8 +27,8 @@ export function describePlayback(playback: Playback, stopNames: StopNames, conte
     };
   }
 
-  const describeCargo = (count: number, weightKg: number) =>
-    `${t('common.unitCount', { count })} · ${formatter.formatWeight(weightKg)}`;
+  const describeCargo = (unitCount: number, weightKg: number) =>
+    describeCargoTotals({ unitCount, weightKg }, formatter, t);
   const isolatedStop = timeline.load.stops.find(({ stop }) => stop === timeline.stop);
   const { unitCount, weightKg } = getLoadState(playback);
   const status = t(`viewer.status.${timeline.mode}.${hasStarted ? 'empty' : 'full'}`);

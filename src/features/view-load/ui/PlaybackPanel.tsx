@@ -38,7 +38,7 @@ function PayloadBar({ vehicle, state }: { vehicle: Vehicle; state: LoadState }) 
       <ProgressBar
         label={t('viewer.payload')}
         ratio={ratio}
-        color={ratio > 1 ? 'dangerFill' : 'successFill'}
+        color={state.isOverPayload ? 'dangerFill' : 'successFill'}
       />
     </Column>
   );

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { getStopName, type StopNames } from '../../../entities/cargo';
+import { describeCargoTotals, getStopName, type StopNames } from '../../../entities/cargo';
 import { StopBadge } from '../../../entities/cargo/ui/StopBadge';
 import { isEnclosed } from '../../../entities/plan/scene/vehicleParts';
 import { spacing, useColors } from '../../../shared/theme';
@@ -53,7 +53,7 @@ function Legend({ hasDoor }: { hasDoor: boolean }) {
 export function StageToolbar({ viewer, stopNames }: { viewer: Viewer; stopNames: StopNames }) {
   const { load, timeline } = viewer;
   const { t } = useTranslation();
-  const { formatWeight } = useFormatter();
+  const formatter = useFormatter();
   const [openSheet, setOpenSheet] = useState<'stops' | 'views' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -92,7 +92,7 @@ export function StageToolbar({ viewer, stopNames }: { viewer: Viewer; stopNames:
           ...load.stops.map(({ stop, units, weightKg }) => ({
             value: stop,
             title: getStopName(stopNames, stop, t),
-            subtitle: `${t('common.unitCount', { count: units.length })} · ${formatWeight(weightKg)}`,
+            subtitle: describeCargoTotals({ unitCount: units.length, weightKg }, formatter, t),
             leading: <StopBadge stop={stop} />,
           })),
         ]}

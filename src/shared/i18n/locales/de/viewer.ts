@@ -2,7 +2,6 @@ import type { Catalog } from '../en';
 
 export const viewer: Catalog['viewer'] = {
   export: 'Exportieren',
-  vehicleProgress: 'Fahrzeug {{number}} von {{total}}',
   chooseVehicle: 'Fahrzeug wählen',
   warningCount_one: '{{count, number}} Hinweis',
   warningCount_other: '{{count, number}} Hinweise',

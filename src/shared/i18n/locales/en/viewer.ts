@@ -1,6 +1,5 @@
 export const viewer = {
   export: 'Export',
-  vehicleProgress: 'Vehicle {{number}} of {{total}}',
   chooseVehicle: 'Choose vehicle',
   warningCount_one: '{{count, number}} warning',
   warningCount_other: '{{count, number}} warnings',

@@ -2,7 +2,6 @@ import type { Catalog } from '../en';
 
 export const viewer: Catalog['viewer'] = {
   export: 'Exportar',
-  vehicleProgress: 'Vehículo {{number}} de {{total}}',
   chooseVehicle: 'Elegir vehículo',
   warningCount_one: '{{count, number}} aviso',
   warningCount_other: '{{count, number}} avisos',
