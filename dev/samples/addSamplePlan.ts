@@ -1,7 +1,7 @@
+import type { Sample } from './samples';
 import { createEngineItem } from '../../src/entities/cargo';
 import { addPlan, createPlanDocument, type InputSnapshot } from '../../src/entities/plan';
 import type { StoreThunk } from '../../src/store/createStore';
-import type { Sample } from './samples';
 
 /** Saves the engine's plan for the sample on its own vehicles. Resolves to the plan's id. */
 export function addSamplePlan({ folder, vehicles }: Required<Sample>): StoreThunk<string> {
