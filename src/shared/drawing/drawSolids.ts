@@ -1,4 +1,5 @@
 import {
+  AXES,
   computeDotProduct,
   createFace,
   FACE_AXES,
@@ -10,7 +11,6 @@ import {
 } from './shapes';
 import { shadeColor } from '../theme/colors';
 
-const AXES = ['x', 'y', 'z'] as const;
 const FACE_SHADES = { x: 0.06, y: -0.14, z: 0.32 };
 const EDGE_SHADE = -0.45;
 const EDGE_WIDTH = 0.6;

@@ -1,4 +1,4 @@
-import { computeDotProduct, VIEW, type Point, type Shape } from './shapes';
+import { AXES, computeDotProduct, VIEW, type Point, type Shape } from './shapes';
 
 /** The camera's distance in picture widths. Nearer exaggerates the perspective. */
 const CAMERA_DISTANCE_RATIO = 3.2;
@@ -21,9 +21,7 @@ function convertToViewSpace(point: Point): Point {
 
 function getRanges(outlinesByShape: Point[][][]) {
   const points = outlinesByShape.flat(2);
-  const [x, y, z] = (['x', 'y', 'z'] as const).map((axis) =>
-    getRange(points.map((point) => point[axis])),
-  );
+  const [x, y, z] = AXES.map((axis) => getRange(points.map((point) => point[axis])));
   return { x, y, z };
 }
 

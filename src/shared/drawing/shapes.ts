@@ -3,6 +3,8 @@
 
 export type Point = { x: number; y: number; z: number };
 
+export const AXES = ['x', 'y', 'z'] as const;
+
 export type Bounds = { min: Point; max: Point };
 
 export type Shape = {

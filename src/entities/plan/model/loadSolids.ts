@@ -1,5 +1,5 @@
 import type { Load, Step } from './loads';
-import { createBounds, type Solid } from '../../../shared/drawing/shapes';
+import { AXES, createBounds, type Solid } from '../../../shared/drawing/shapes';
 
 /** Each solid is two or three native views, so a picture with more is simplified. */
 const MAX_SOLID_COUNT = 260;
@@ -8,9 +8,7 @@ const COLUMN_COUNTS = { x: 24, y: 6 };
 /** One block where the step's boxes fill its bounds; otherwise its units. */
 function getStepSolids({ min, max, units }: Step): Solid[] {
   const [unit] = units;
-  const [x, y, z] = (['x', 'y', 'z'] as const).map(
-    (axis) => (max[axis] - min[axis]) / (unit.max[axis] - unit.min[axis]),
-  );
+  const [x, y, z] = AXES.map((axis) => (max[axis] - min[axis]) / (unit.max[axis] - unit.min[axis]));
   const isFullBlock = unit.cylinderAxis === null && x * y * z === units.length;
   return isFullBlock ? [{ min, max, color: unit.color, counts: { x, y, z } }] : units;
 }

@@ -1,7 +1,7 @@
 import { getEnvelopeSize } from '../../../../modules/packing-engine/src/geometry';
 import type { EnginePlacement } from '../../../../modules/packing-engine/src/types';
 import { groupBy } from '../../../shared/collections/collections';
-import type { Bounds, Point } from '../../../shared/drawing/shapes';
+import { AXES, type Bounds, type Point } from '../../../shared/drawing/shapes';
 import { getStopColor, shadeColor } from '../../../shared/theme/colors';
 import type { CargoItem } from '../../cargo';
 
@@ -17,7 +17,6 @@ export type PlacedUnit = Bounds & {
   cylinderAxis: keyof Point | null;
 };
 
-const AXES = ['x', 'y', 'z'] as const;
 const ITEM_SHADE_RATIOS = [0, 0.3, -0.25, 0.5, -0.4, 0.15];
 
 /** Colors by item id: shades of the stop's color, or a color per item where there is one stop. */

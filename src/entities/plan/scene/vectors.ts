@@ -1,7 +1,5 @@
 import type { Bounds, Point } from '../model/placedUnits';
 
-export const AXES = ['x', 'y', 'z'] as const;
-
 /** Returns `origin + direction × factor`. */
 export function addScaled(origin: Point, direction: Point, factor: number): Point {
   return {

@@ -2,9 +2,9 @@ import { Color, Mesh, MeshBasicMaterial, PlaneGeometry, type BufferGeometry } fr
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 
 import { createShadedGeometry, type Face } from './shading';
-import { createVehicleParts, getPartColor, isEnclosed, type VehiclePart } from './vehicleParts';
+import { createVehicleParts, getPartColor, type VehiclePart } from './vehicleParts';
 import type { Colors } from '../../../shared/theme/colors';
-import type { Vehicle } from '../../vehicle';
+import { isEnclosed, type Vehicle } from '../../vehicle';
 
 const WALL_OPACITY = 0.16;
 const CORRUGATION_PITCH_MM = 280;
@@ -53,7 +53,7 @@ export function createVehicleMeshes(vehicle: Vehicle, colors: Colors) {
     extrudePart(part, new Color(getPartColor(part, colors))),
   );
   const body = new Mesh(createShadedGeometry(faces), new MeshBasicMaterial({ vertexColors: true }));
-  if (!isEnclosed(vehicle)) return [body];
+  if (!isEnclosed(vehicle.kind)) return [body];
   const walls = new Mesh(
     createWallGeometry(vehicle),
     new MeshBasicMaterial({

@@ -3,7 +3,7 @@ import { getCorners } from './vectors';
 import { getUpperDeck } from '../../../../modules/packing-engine/src/geometry';
 import { clamp } from '../../../shared/collections/collections';
 import { shadeColor, type Colors } from '../../../shared/theme/colors';
-import type { Vehicle } from '../../vehicle';
+import { isEnclosed, type Vehicle } from '../../vehicle';
 import { mergeBounds, type Bounds, type Point } from '../model/placedUnits';
 
 type Range = [minMm: number, maxMm: number];
@@ -40,10 +40,6 @@ export function getPartColor({ material }: VehiclePart, colors: Colors): string 
     frame: shadeColor(colors.vehicleChassis, 0.15),
     door: colors.accentFill,
   }[material];
-}
-
-export function isEnclosed({ kind }: Vehicle): boolean {
-  return kind === 'box' || kind === 'container';
 }
 
 function createBlock(material: Material, [x0, x1]: Range, yRange: Range, [z0, z1]: Range) {
@@ -232,7 +228,7 @@ export function createVehicleParts(vehicle: Vehicle): VehiclePart[] {
   return [
     ...(hasWheels ? [...createCabAndChassis(vehicle), ...createWheels(vehicle)] : []),
     ...createDecks(vehicle),
-    ...(isEnclosed(vehicle) ? createEnclosure(vehicle) : createOpenDeckEnds(vehicle)),
+    ...(isEnclosed(vehicle.kind) ? createEnclosure(vehicle) : createOpenDeckEnds(vehicle)),
   ];
 }
 

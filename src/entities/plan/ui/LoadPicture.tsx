@@ -4,6 +4,7 @@ import { getUpperDeck } from '../../../../modules/packing-engine/src/geometry';
 import { Drawing } from '../../../shared/drawing/Drawing';
 import { drawVehicle } from '../../../shared/drawing/drawVehicle';
 import { useColors } from '../../../shared/theme';
+import { isEnclosed } from '../../vehicle';
 import type { Load } from '../model/loads';
 import { getLoadSolids } from '../model/loadSolids';
 
@@ -16,7 +17,7 @@ export function LoadPicture({ load, height }: { load: Load; height: number }) {
       lengthMm: vehicle.innerLMm,
       widthMm: vehicle.innerWMm,
       heightMm: vehicle.innerHMm,
-      isEnclosed: vehicle.kind === 'box' || vehicle.kind === 'container',
+      isEnclosed: isEnclosed(vehicle.kind),
       axlePositionsMm: vehicle.axles.map((axle) => axle.posMm),
       upperDeck: getUpperDeck(vehicle),
     };

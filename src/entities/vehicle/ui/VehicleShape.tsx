@@ -4,6 +4,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { getSideViewLayout, type DrawnVehicle, type SideViewLayout } from './sideViewLayout';
 import { getUpperDeck } from '../../../../modules/packing-engine/src/geometry';
 import { useColors } from '../../../shared/theme';
+import { isEnclosed } from '../model/isEnclosed';
 
 /** The top and color of the load in equal columns from the front wall to the door. */
 export type Skyline = readonly ({ topMm: number; color: string } | null)[];
@@ -70,7 +71,7 @@ function Body({ vehicle, layout, isCutAway }: PartProps & { isCutAway: boolean }
   const roofY = -layout.floorMm - innerHMm;
   const bounds = { x: 0, y: roofY, width: innerLMm, height: innerHMm, rx: WALL_THICKNESS_MM };
 
-  if (kind === 'flatbed' || kind === 'stepdeck') {
+  if (!isEnclosed(kind)) {
     const deckY = -layout.floorMm - (getUpperDeck(vehicle)?.heightMm ?? 0);
     return (
       <Path

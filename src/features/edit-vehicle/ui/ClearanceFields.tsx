@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CollapsibleSection } from './CollapsibleSection';
 import { VehicleDiagram } from './VehicleDiagram';
 import { FRONT_ZONE_MM, SIDE_ZONE_MM } from '../../../../modules/packing-engine/src/fit';
-import { VEHICLE_RANGES } from '../../../entities/vehicle';
+import { isEnclosed, VEHICLE_RANGES } from '../../../entities/vehicle';
 import { FieldRow, FormNumberField, lastFieldProps } from '../../../shared/ui';
 import { useFormatter } from '../../../shared/units/FormatterContext';
 import type { VehicleForm } from '../model/useVehicleForm';
@@ -17,7 +17,7 @@ export function ClearanceFields({ form }: { form: VehicleForm }) {
   const { t } = useTranslation();
   const { formatLength } = useFormatter();
   const values = clearHiddenFields(form.values);
-  const hasDoor = values.kind === 'box' || values.kind === 'container';
+  const hasDoor = isEnclosed(values.kind);
   const enteredFigures = FIELDS.flatMap((field) => {
     const lengthMm = values[field];
     return lengthMm ? [`${t(`fleet.clearances.${field}`)} ${formatLength(lengthMm)}`] : [];

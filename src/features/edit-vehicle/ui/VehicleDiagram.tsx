@@ -6,6 +6,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { FRONT_ZONE_MM } from '../../../../modules/packing-engine/src/fit';
 import { getUpperDeck } from '../../../../modules/packing-engine/src/geometry';
 import type { EngineVehicle } from '../../../../modules/packing-engine/src/types';
+import { isEnclosed } from '../../../entities/vehicle';
 import { getSideViewLayout } from '../../../entities/vehicle/ui/sideViewLayout';
 import { VehicleShape } from '../../../entities/vehicle/ui/VehicleShape';
 import { radii, spacing, useColors, type ColorToken } from '../../../shared/theme';
@@ -51,7 +52,7 @@ function Marks({ vehicle, projection: { toX, toY } }: LayerProps) {
   const limitColor = colors[MARK_COLORS.heightLimit];
   return (
     <G fill="none">
-      {(kind === 'flatbed' || kind === 'stepdeck') && (
+      {!isEnclosed(kind) && (
         <Path
           d={`M${front} ${frontFloor} V${roof} H${rear} V${toY(0)}`}
           stroke={colors.outline}

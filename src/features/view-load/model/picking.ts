@@ -1,7 +1,6 @@
 import type { IndexRange, PlacedUnit } from '../../../entities/plan';
 import type { Ray } from '../../../entities/plan/scene/camera';
-import { AXES } from '../../../entities/plan/scene/vectors';
-import { FACE_AXES } from '../../../shared/drawing/shapes';
+import { AXES, FACE_AXES } from '../../../shared/drawing/shapes';
 
 /** The part of a ray inside a solid, in multiples of its direction. Empty if `entry > exit`. */
 type Interval = { entry: number; exit: number };

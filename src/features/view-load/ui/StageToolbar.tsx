@@ -8,7 +8,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { describeCargoTotals, getStopName, type StopNames } from '../../../entities/cargo';
 import { StopBadge } from '../../../entities/cargo/ui/StopBadge';
-import { isEnclosed } from '../../../entities/plan/scene/vehicleParts';
+import { isEnclosed } from '../../../entities/vehicle';
 import { spacing, useColors } from '../../../shared/theme';
 import { Column, IconButton, PickerSheet, Row, Text } from '../../../shared/ui';
 import { useFormatter } from '../../../shared/units/FormatterContext';
@@ -59,7 +59,7 @@ export function StageToolbar({ viewer, stopNames }: { viewer: Viewer; stopNames:
 
   return (
     <Row style={styles.toolbar}>
-      <Legend hasDoor={isEnclosed(load.vehicle)} />
+      <Legend hasDoor={isEnclosed(load.vehicle.kind)} />
       {load.stops.length > 1 && (
         <IconButton
           variant="filled"
